@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { DAY_MS } from './time';
+import { Id, Timestamp } from './wire/fields';
+
+export type Tier = 'free' | 'pro';
+
+export interface TierLimits {
+  members: number;
+  places: number;
+  historyDays: number;
+  arriveBy: boolean;
+  photos: boolean;
+  drivingReports: boolean;
+  customLook: boolean;
+}
+
+export const TIER_LIMITS: Record<Tier, TierLimits> = {
+  free: {
+    members: 6,
+    places: 2,
+    historyDays: 1,
+    arriveBy: false,
+    photos: false,
+    drivingReports: false,
+    customLook: false,
+  },
+  pro: {
+    members: 12,
+    places: 20,
+    historyDays: 30,
+    arriveBy: true,
+    photos: true,
+    drivingReports: true,
+    customLook: true,
+  },
+};
+
+export const Subscription = z.object({
+  payerMemberId: Id,
+  productId: z.string(),
+  /** The end of the paid period or, during grace, the end of grace. */
+  expiresAt: Timestamp,
+  status: z.enum(['active', 'grace', 'expired']),
+});
+export type Subscription = z.infer<typeof Subscription>;
+
+export function tierOf(subscription: Subscription | null, now: number): Tier {
+  if (!subscription || subscription.status === 'expired') return 'free';
+  return now < subscription.expiresAt ? 'pro' : 'free';
+}
+
+export function limitsOf(subscription: Subscription | null, now: number): TierLimits {
+  return TIER_LIMITS[tierOf(subscription, now)];
+}
+
+export function historyStartTs(subscription: Subscription | null, now: number): number {
+  return now - limitsOf(subscription, now).historyDays * DAY_MS;
+}

@@ -1,0 +1,25 @@
+import { defineConfig } from 'vitest/config';
+
+const ACCEPTANCE = 'apps/mobile/src/integration/acceptance/*.test.ts';
+const JOURNEYS = 'apps/mobile/e2e/*.test.ts';
+
+export default defineConfig({
+  test: {
+    env: { TZ: 'UTC' },
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 15_000, interval: 10 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'logic',
+          include: ['{apps,packages}/*/{src,dev,bench}/**/*.test.ts'],
+          exclude: [ACCEPTANCE],
+        },
+      },
+      { extends: true, test: { name: 'acceptance', include: [ACCEPTANCE] } },
+      { extends: true, test: { name: 'journeys', include: [JOURNEYS], testTimeout: 120_000 } },
+    ],
+  },
+});
