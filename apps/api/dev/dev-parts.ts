@@ -1,0 +1,16 @@
+import type { Clock } from '@homeport/shared';
+import type { Logger } from 'pino';
+import type { Database } from '../src/db/database';
+import type { RelayParts } from '../src/relay';
+import { RelaySettings } from '../src/settings';
+
+/** The relay's parts for development and tests, where every phone shares one address. */
+export function createDevParts(db: Database, clock: Clock, log: Logger): RelayParts {
+  const settings = RelaySettings.parse({
+    INVITE_SECRET: 'a secret for development, and for nothing else',
+    REQUESTS_PER_MINUTE: 1_000_000,
+    REGISTRATIONS_PER_HOUR: 1_000_000,
+    FAILED_LOOKUPS_PER_HOUR: 1000,
+  });
+  return { db, clock, log, settings };
+}

@@ -1,0 +1,28 @@
+import { systemClock } from '@homeport/shared';
+import { createRelay } from '../src/create-relay';
+import { migrateDatabase, openDatabase } from '../src/db/database';
+import { createLog } from '../src/log';
+import { createDevParts } from './dev-parts';
+import {
+  createDatabaseIfMissing,
+  developmentUrl,
+  explainNoDatabase,
+  MIGRATIONS_FOLDER,
+} from './local-postgres';
+
+const url = developmentUrl();
+try {
+  await createDatabaseIfMissing(url);
+} catch (error) {
+  console.error(explainNoDatabase(url, error));
+  process.exit(1);
+}
+
+const log = createLog('info');
+const db = openDatabase(url.href, log);
+await migrateDatabase(db, MIGRATIONS_FOLDER);
+
+const api = await createRelay(createDevParts(db, systemClock, log));
+const port = Number(process.env.PORT ?? 8080);
+await api.listen({ host: process.env.HOST ?? '127.0.0.1', port });
+console.log(`Server: http://localhost:${port}`);

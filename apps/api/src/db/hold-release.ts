@@ -1,0 +1,60 @@
+import { sharingStateOf, type Appended } from '@homeport/shared';
+import { and, asc, eq, lte } from 'drizzle-orm';
+import { lockCircle, type LockedCircle } from './circle-lock';
+import type { Database } from './database';
+import { theHold, type HoldRow } from './holds';
+import { appendRecord } from './record-log';
+import { readRoster } from './rosters';
+import { circles } from './schema/circles';
+import { holds } from './schema/holds';
+import { findLimits } from './subscriptions';
+
+export interface SettledHold {
+  circleId: string;
+  /** Nothing, if the hold was cancelled or no longer applies. */
+  released?: Appended;
+}
+
+/** Settles the hold that is most overdue, if there is one. No two instances settle the same. */
+export function settleDueHold(db: Database, now: number): Promise<SettledHold | undefined> {
+  return db.transaction(async (tx) => {
+    // The claim is on the circle's row, which every other change to a hold also locks first.
+    const [due] = await tx
+      .select({ circleId: holds.circleId, id: holds.id })
+      .from(holds)
+      .innerJoin(circles, eq(circles.id, holds.circleId))
+      .where(lte(holds.dueTs, now))
+      .orderBy(asc(holds.dueTs))
+      .limit(1)
+      .for('update', { of: circles, skipLocked: true });
+    if (!due) return undefined;
+
+    const { circleId, id } = due;
+    const locked = await lockCircle(tx, circleId, now);
+    const [hold] = await tx
+      .delete(holds)
+      .where(and(theHold(circleId, id), lte(holds.dueTs, now)))
+      .returning();
+    if (!hold || !(await shouldRelease(locked, hold))) return { circleId };
+
+    const released = await appendRecord(locked, hold.senderId, {
+      id,
+      type: 'alert',
+      envelope: hold.envelope,
+      push: 'high',
+      // A late arrival is news, where a crash or a silent walker stays open until someone ends it.
+      subject: hold.placeId ? undefined : { id, effect: 'set' },
+    });
+    return { circleId, released };
+  });
+}
+
+async function shouldRelease({ tx, circle, now }: LockedCircle, hold: HoldRow): Promise<boolean> {
+  if (hold.isCancelled) return false;
+  if (!hold.awaitedMemberId) return true;
+
+  const roster = await readRoster(tx, circle.id);
+  const awaited = roster.find((seat) => seat.id === hold.awaitedMemberId);
+  if (!awaited || sharingStateOf(awaited, now) === 'paused') return false;
+  return (await findLimits(tx, circle.id, now)).arriveBy;
+}

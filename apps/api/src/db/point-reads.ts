@@ -1,0 +1,59 @@
+import {
+  historyStartTs,
+  POINTS_PER_PAGE,
+  sharingStateOf,
+  type PointPage,
+  type StoredPoint,
+} from '@homeport/shared';
+import { and, asc, desc, eq, gt, inArray } from 'drizzle-orm';
+import type { Caller } from './circle-lock';
+import type { Database, Queryable } from './database';
+import { readRoster, requireSeat } from './rosters';
+import { members } from './schema/circles';
+import { points } from './schema/points';
+import { findSubscription } from './subscriptions';
+
+const US_PER_MS = 1000;
+
+export async function readLatestPoints(
+  db: Queryable,
+  memberIds: string[],
+  keptFromTs: number,
+): Promise<StoredPoint[]> {
+  const latest = db
+    .select()
+    .from(points)
+    .where(and(eq(points.memberId, members.id), gt(points.receivedUs, keptFromTs * US_PER_MS)))
+    .orderBy(desc(points.receivedUs))
+    .limit(1)
+    .as('latest');
+  const rows = await db
+    .select()
+    .from(members)
+    .crossJoinLateral(latest)
+    .where(inArray(members.id, memberIds));
+  return rows.map((row) => row.latest);
+}
+
+/** One member's points since the caller joined, within the tier's window. None while paused. */
+export async function readPointPage(
+  db: Database,
+  { deviceId, circleId, now }: Caller,
+  memberId: string,
+  afterUs: number,
+): Promise<PointPage> {
+  const roster = await readRoster(db, circleId);
+  const me = requireSeat(roster, deviceId);
+  const member = roster.find((seat) => seat.id === memberId);
+  if (!member || sharingStateOf(member, now) === 'paused') return { points: [], hasMore: false };
+
+  const keptFromTs = historyStartTs(await findSubscription(db, circleId), now);
+  const fromUs = Math.max(afterUs, me.joinedTs * US_PER_MS - 1, keptFromTs * US_PER_MS);
+  const page = await db
+    .select()
+    .from(points)
+    .where(and(eq(points.memberId, memberId), gt(points.receivedUs, fromUs)))
+    .orderBy(asc(points.receivedUs))
+    .limit(POINTS_PER_PAGE);
+  return { points: page, hasMore: page.length === POINTS_PER_PAGE };
+}

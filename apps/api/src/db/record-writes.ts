@@ -1,0 +1,43 @@
+import { Refusal, type Appended, type NewRecord } from '@homeport/shared';
+import type { LockedByMember } from './circle-lock';
+import { deleteHoldsOfPlace } from './holds';
+import { requireCurrentKey, requireKnownKey } from './key-version';
+import { appendRecord, hasRecord, standingRecords } from './record-log';
+import { records } from './schema/records';
+import { findLimits } from './subscriptions';
+
+/** Stores a record from a member's outbox, if the rules of its type allow. */
+export async function putRecord(
+  locked: LockedByMember,
+  record: NewRecord,
+): Promise<Appended | undefined> {
+  if (await hasRecord(locked, record.id)) return undefined;
+  if (record.type === 'rotation') throw new Refusal('bad_request', 'A rotation has its own route.');
+
+  const requireKey = record.type === 'alert' ? requireKnownKey : requireCurrentKey;
+  requireKey(record.envelope, locked.circle.keyVersion);
+  if (record.type === 'place') await admitPlaceEdit(locked, record);
+  return appendRecord(locked, locked.me.id, record);
+}
+
+async function admitPlaceEdit(locked: LockedByMember, { subject }: NewRecord): Promise<void> {
+  if (!subject || subject.effect === 'note') {
+    throw new Refusal('bad_request', 'A place record must set or close a place.');
+  }
+  if (subject.effect === 'set') await requireRoomForPlace(locked, subject.id);
+  await deleteHoldsOfPlace(locked, subject.id);
+}
+
+/** A place that exists can always be edited, also after a subscription has ended. */
+async function requireRoomForPlace(
+  { tx, circle, now }: LockedByMember,
+  placeId: string,
+): Promise<void> {
+  const places = await tx
+    .select({ id: records.subjectId })
+    .from(records)
+    .where(standingRecords(circle.id, 'place'));
+  if (places.some(({ id }) => id === placeId)) return;
+  const limits = await findLimits(tx, circle.id, now);
+  if (places.length >= limits.places) throw new Refusal('too_many_places');
+}

@@ -1,0 +1,41 @@
+import { historyStartTs, sharingStateOf, TRUST_TYPES, type Snapshot } from '@homeport/shared';
+import { eq } from 'drizzle-orm';
+import type { Caller } from './circle-lock';
+import type { Database, Transaction } from './database';
+import { readLatestPoints } from './point-reads';
+import { readStandingRecords } from './record-reads';
+import { readRoster, requireSeat } from './rosters';
+import { isRotationDue } from './rotations';
+import { circles } from './schema/circles';
+import { findSubscription } from './subscriptions';
+
+/** Read at one instant, so that no seat comes without its card and no point without its key. */
+export function readSnapshot(db: Database, caller: Caller, trustTs: number): Promise<Snapshot> {
+  return db.transaction((tx) => readParts(tx, caller, trustTs), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}
+
+async function readParts(
+  tx: Transaction,
+  { deviceId, circleId, now }: Caller,
+  trustTs: number,
+): Promise<Snapshot> {
+  const roster = await readRoster(tx, circleId);
+  requireSeat(roster, deviceId);
+  const [circle] = await tx.select().from(circles).where(eq(circles.id, circleId));
+  const subscription = await findSubscription(tx, circleId);
+  const sharingIds = roster
+    .filter((seat) => sharingStateOf(seat, now) !== 'paused')
+    .map((seat) => seat.id);
+
+  return {
+    rotationDue: circle !== undefined && (await isRotationDue(tx, circle, now)),
+    subscription,
+    seats: roster.map(({ deviceId, keyVersion, ...seat }) => seat),
+    trustRecords: await readStandingRecords(tx, circleId, TRUST_TYPES, trustTs),
+    liveAlerts: await readStandingRecords(tx, circleId, ['alert'], 0),
+    latestPoints: await readLatestPoints(tx, sharingIds, historyStartTs(subscription, now)),
+  };
+}

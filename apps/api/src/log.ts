@@ -1,0 +1,13 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+/** Log a failure as `{ error }`, so that it passes through `describeError`. */
+export function createLog(level: string, destination: DestinationStream = process.stdout): Logger {
+  return pino({ level, serializers: { error: describeError } }, destination);
+}
+
+/** A failed query's message quotes its parameters, so only its cause may be logged. */
+function describeError(error: unknown): string | undefined {
+  if (error instanceof DrizzleQueryError) return describeError(error.cause);
+  return error instanceof Error ? error.stack : typeof error;
+}

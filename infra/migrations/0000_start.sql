@@ -1,0 +1,98 @@
+CREATE TABLE "circles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"key_version" integer DEFAULT 1 NOT NULL,
+	"key_was_in_invite" boolean DEFAULT false NOT NULL,
+	"key_is_with_leaver" boolean DEFAULT false NOT NULL,
+	"last_record_ts" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"lookup_hash" text PRIMARY KEY NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"expires_at" bigint NOT NULL,
+	"used_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_ts" bigint NOT NULL,
+	"lost_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seal_key" text NOT NULL,
+	"sign_key" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"push_token" text,
+	"paused_until" bigint,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "devices_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "holds" (
+	"circle_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"due_ts" bigint NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	"envelope" "bytea" NOT NULL,
+	"place_id" uuid,
+	"awaited_member_id" uuid,
+	CONSTRAINT "holds_circle_id_id_pk" PRIMARY KEY("circle_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "points" (
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"received_us" bigint NOT NULL,
+	"envelope" "bytea" NOT NULL,
+	CONSTRAINT "points_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"circle_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"ts" bigint NOT NULL,
+	"type" text NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"subject_id" uuid,
+	"is_standing" boolean NOT NULL,
+	"envelope" "bytea" NOT NULL,
+	CONSTRAINT "records_circle_id_id_pk" PRIMARY KEY("circle_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"circle_id" uuid PRIMARY KEY NOT NULL,
+	"payer_member_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"expires_at" bigint NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_awaited_member_id_members_id_fk" FOREIGN KEY ("awaited_member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "invites_circle" ON "invites" USING btree ("circle_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_circle_device" ON "members" USING btree ("circle_id","device_id");--> statement-breakpoint
+CREATE INDEX "members_device" ON "members" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "holds_due" ON "holds" USING btree ("due_ts");--> statement-breakpoint
+CREATE INDEX "holds_sender" ON "holds" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "holds_awaited_member" ON "holds" USING btree ("awaited_member_id");--> statement-breakpoint
+CREATE INDEX "points_member_received" ON "points" USING btree ("member_id","received_us");--> statement-breakpoint
+CREATE UNIQUE INDEX "records_order" ON "records" USING btree ("circle_id","ts");--> statement-breakpoint
+CREATE INDEX "records_standing" ON "records" USING btree ("circle_id","type","ts") WHERE is_standing;
