@@ -1,0 +1,71 @@
+import { SPOTS } from '@homeport/api/dev/sample-town';
+import { repeat, type Cancel, type LatLon } from '@homeport/shared';
+import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import type { PreviewPhone } from './preview-phone';
+import { travel } from './travel';
+import { Tray } from './Tray';
+
+const REDRAW_MS = 500;
+
+export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
+  const { ports } = phone;
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const [speedMps, setSpeedMps] = useState(20);
+  const stopTravelling = useRef<Cancel>(undefined);
+  useEffect(() => repeat(ports.clock, REDRAW_MS, redraw), [ports]);
+
+  function goTo(spot: LatLon): void {
+    stopTravelling.current?.();
+    stopTravelling.current = travel(ports, spot, speedMps);
+  }
+
+  function setOffline(isOffline: boolean): void {
+    ports.network.setOnline(!isOffline);
+    void ports.locator.wake();
+    redraw();
+  }
+
+  function setBackground(isBackground: boolean): void {
+    ports.lifecycle.setVisibility(isBackground ? 'background' : 'active');
+    redraw();
+  }
+
+  return (
+    <>
+      <div className="controls">
+        <select
+          aria-label="Speed"
+          value={speedMps}
+          onChange={(event) => setSpeedMps(Number(event.target.value))}
+        >
+          <option value={20}>Drive to</option>
+          <option value={1.5}>Walk to</option>
+        </select>
+        {Object.entries(SPOTS).map(([name, spot]) => (
+          <button key={name} onClick={() => goTo(spot)}>
+            {name}
+          </button>
+        ))}
+      </div>
+      <div className="controls">
+        <label>
+          <input
+            type="checkbox"
+            checked={!ports.network.isOnline()}
+            onChange={(event) => setOffline(event.target.checked)}
+          />
+          Offline
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={ports.lifecycle.visibility() === 'background'}
+            onChange={(event) => setBackground(event.target.checked)}
+          />
+          In the background
+        </label>
+      </div>
+      <Tray ports={ports} />
+    </>
+  );
+}

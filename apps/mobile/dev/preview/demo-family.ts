@@ -1,0 +1,27 @@
+import { SPOTS } from '@homeport/api/dev/sample-town';
+import { setUp } from '../set-up';
+import type { PreviewPhones } from './preview-phone';
+
+const IS_ASSEMBLED = 'demo family';
+
+/** Ada starts a circle and the others join it, through the same code that the screens call. */
+export async function assembleDemoFamily({ Ada, Ben, Cleo, New }: PreviewPhones): Promise<void> {
+  if (localStorage.getItem(IS_ASSEMBLED)) return;
+
+  Ada.ports.locator.reading = { ...SPOTS.Home, battery: 86 };
+  Ben.ports.locator.reading = { ...SPOTS.Office, battery: 54, accuracyM: 45 };
+  Cleo.ports.locator.reading = { ...SPOTS.School, battery: 31 };
+  New.ports.locator.reading = SPOTS.Park;
+  await setUp(Ada.app, { name: 'Ada', color: 'sky', phone: '+1 920 555 0141' });
+  await setUp(Ben.app, { name: 'Ben', color: 'marigold', phone: '+1 920 555 0152' });
+  await setUp(Cleo.app, {
+    name: 'Cleo',
+    color: 'fern',
+    phone: '+1 920 555 0163',
+    birthday: { month: 5, day: 14 },
+  });
+
+  const circleId = await Ada.app.membership.create('The Okafors');
+  for (const { app } of [Ben, Cleo]) await app.invites.join(await Ada.app.invites.create(circleId));
+  localStorage.setItem(IS_ASSEMBLED, 'yes');
+}

@@ -1,0 +1,55 @@
+import type { Primitives, ScryptCost } from '@homeport/crypto';
+import type { Clock } from '@homeport/shared';
+import type { Ports } from '../../src/ports';
+import type { Storage } from '../../src/ports/storage';
+import { createStandInHaptics, type StandInHaptics } from './haptics';
+import { createStandInLifecycle, type StandInLifecycle } from './lifecycle';
+import { createStandInLocator, type StandInLocator } from './locator';
+import { createStandInNetwork, type StandInNetwork } from './network';
+import { createStandInNotifier, type StandInNotifier } from './notifier';
+import { createStandInOtherApps, type StandInOtherApps } from './other-apps';
+import { createStandInPermissions, type StandInPermissions } from './permissions';
+import { createStandInSecrets } from './storage';
+
+const CHEAP_INVITES: ScryptCost = { N: 2 ** 4, r: 1, p: 1 };
+
+/** A phone with no hardware. Each port has the controls that tests and the preview need. */
+export interface StandIns extends Ports {
+  network: StandInNetwork;
+  locator: StandInLocator;
+  permissions: StandInPermissions;
+  notifier: StandInNotifier;
+  lifecycle: StandInLifecycle;
+  otherApps: StandInOtherApps;
+  haptics: StandInHaptics;
+}
+
+/** What differs between Node and a browser. */
+export interface Host {
+  serverUrl: string;
+  clock: Clock;
+  primitives: Primitives;
+  WebSocket: typeof WebSocket;
+  openStorage(name: string): Storage;
+  reportError(error: unknown): void;
+}
+
+export function createStandIns(host: Host): StandIns {
+  const { clock, primitives, reportError } = host;
+  return {
+    platform: 'android',
+    clock,
+    primitives,
+    reportError,
+    inviteCost: CHEAP_INVITES,
+    secrets: createStandInSecrets(host.openStorage('secrets')),
+    storage: host.openStorage('storage'),
+    network: createStandInNetwork(host.serverUrl, host.WebSocket),
+    locator: createStandInLocator(clock),
+    permissions: createStandInPermissions(),
+    notifier: createStandInNotifier(clock),
+    lifecycle: createStandInLifecycle(),
+    otherApps: createStandInOtherApps(),
+    haptics: createStandInHaptics(),
+  };
+}

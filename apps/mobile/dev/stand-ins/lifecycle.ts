@@ -1,0 +1,23 @@
+import { createNanoEvents } from 'nanoevents';
+import type { Lifecycle, Visibility } from '../../src/ports/lifecycle';
+
+export interface StandInLifecycle extends Lifecycle {
+  setVisibility(visibility: Visibility): void;
+  openLink(url: string): void;
+}
+
+export function createStandInLifecycle(): StandInLifecycle {
+  const events = createNanoEvents<{ change(to: Visibility): void; link(url: string): void }>();
+  let visibility: Visibility = 'active';
+
+  return {
+    visibility: () => visibility,
+    onChange: (listener) => events.on('change', listener),
+    onLink: (listener) => events.on('link', listener),
+    setVisibility(next) {
+      visibility = next;
+      events.emit('change', next);
+    },
+    openLink: (url) => events.emit('link', url),
+  };
+}

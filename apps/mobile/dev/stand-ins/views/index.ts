@@ -1,0 +1,4 @@
+import type { Views } from '../../../src/ports/views';
+import { TOWN_MAP } from './town-map';
+
+export const STAND_IN_VIEWS: Views = { map: TOWN_MAP };

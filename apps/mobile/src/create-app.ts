@@ -1,0 +1,22 @@
+import { createCore, type Core } from './core/create-core';
+import { startCore } from './core/start-core';
+import { createStatuses, type Statuses } from './location/statuses';
+import type { Ports } from './ports';
+import { createPreferences, type Preferences } from './store/preferences';
+
+export interface Homeport extends Core {
+  preferences: Preferences;
+  statuses: Statuses;
+}
+
+/** The whole app but its screens. It runs the same in the background, the preview and the tests. */
+export async function createApp(ports: Ports): Promise<Homeport> {
+  const core = await createCore(ports);
+  const app: Homeport = {
+    ...core,
+    preferences: createPreferences(core.stores),
+    statuses: createStatuses(core),
+  };
+  startCore(core);
+  return app;
+}

@@ -1,0 +1,18 @@
+import { useStore } from 'zustand';
+import type { Member } from '../circles/circle';
+import { whereaboutsLine } from '../location/whereabouts';
+import { useApp } from './use-app';
+import { useCircle } from './use-circle';
+import { useNow } from './use-now';
+import { usePosition } from './use-position';
+import { useSharingState } from './use-sharing-state';
+
+export function useWhereabouts(member: Member): string {
+  const statuses = useApp().statuses.storeOf(useCircle().id);
+  return whereaboutsLine({
+    ...useSharingState(member),
+    locationAccess: useStore(statuses, (byMember) => byMember[member.id]),
+    position: usePosition(member.id),
+    now: useNow(),
+  });
+}

@@ -1,0 +1,35 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { isMyPhoneLost } from '../circles/circle';
+import type { CircleList } from '../circles/circle-list';
+import type { Base } from '../core/base';
+
+export interface ConsentState {
+  /** When the latest pause ends or ended. */
+  pausedUntil: number;
+  /** An SOS or crash alert of this phone's own is open. */
+  isEmergency: boolean;
+}
+
+export interface Consent {
+  store: StoreApi<ConsentState>;
+  /**
+   * The one check of whether a position taken at `takenTs` (by default now) may leave the phone for
+   * this circle. Whatever sends a point, a place, an address or a trip asks it first.
+   */
+  mayShare(circleId: string, takenTs?: number): boolean;
+}
+
+export function createConsent({ clock, stores }: Base, circles: CircleList): Consent {
+  const store = stores.saved<ConsentState>('consent', { pausedUntil: 0, isEmergency: false });
+
+  return {
+    store,
+    mayShare(circleId, takenTs = clock.now()) {
+      const circle = circles.find(circleId);
+      if (!circle) return false;
+      return (
+        isMyPhoneLost(circle) || Math.min(takenTs, clock.now()) >= store.getState().pausedUntil
+      );
+    },
+  };
+}

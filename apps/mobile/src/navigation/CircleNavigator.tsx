@@ -1,0 +1,26 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { circleRoutes } from './circle-routes';
+import { Stack, type Routes } from './routes';
+import { Tabs } from './Tabs';
+import { useNavigationTheme } from './use-navigation-theme';
+import { usePendingDestination } from './use-pending-destination';
+
+export function CircleNavigator(): ReactNode {
+  const container = useNavigationContainerRef<Routes>();
+  const [isReady, setReady] = useState(false);
+  usePendingDestination(container, isReady);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={useNavigationTheme()}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {circleRoutes}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

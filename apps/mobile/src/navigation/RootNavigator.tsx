@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { selectedCircle } from '../circles/circle-list';
+import { useApp } from '../hooks/use-app';
+import { CircleContext } from '../hooks/use-circle';
+import { RemovedSheet } from '../screens/circles/RemovedSheet';
+import { CircleNavigator } from './CircleNavigator';
+import { OnboardingNavigator } from './OnboardingNavigator';
+
+/** Stored state picks the stack. */
+export function RootNavigator(): ReactNode {
+  const { circles, access } = useApp();
+  const circle = useStore(circles.store, selectedCircle);
+  const isSetUp = useStore(access.setup, (setup) => setup.isDone);
+
+  return (
+    <CircleContext value={circle}>
+      {circle && isSetUp ? (
+        <CircleNavigator />
+      ) : (
+        <OnboardingNavigator hasCircle={Boolean(circle)} />
+      )}
+      <RemovedSheet />
+    </CircleContext>
+  );
+}

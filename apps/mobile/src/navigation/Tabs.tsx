@@ -1,0 +1,39 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import MapGlyph from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type Glyph } from '../components/Icon';
+import { usePalette } from '../theme/palette-context';
+import { SPACE, TYPE } from '../theme/tokens';
+import { MapRoute } from './circle-routes';
+import type { TabRoutes } from './routes';
+
+const BAR_HEIGHT = 60;
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function withIcon(glyph: Glyph): BottomTabNavigationOptions {
+  return { tabBarIcon: ({ color }) => <Icon glyph={glyph} color={color} /> };
+}
+
+export function Tabs(): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TYPE.tag,
+        tabBarInactiveTintColor: palette.secondary,
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: SPACE.xs },
+      }}
+    >
+      <Tab.Screen name="Map" component={MapRoute} options={withIcon(MapGlyph)} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+export type Haptic = 'tick' | 'success' | 'alarm';
+
+export interface Haptics {
+  play(haptic: Haptic): void;
+}

@@ -1,0 +1,9 @@
+/** `inactive` is the app switcher, or a system prompt over the app. */
+export type Visibility = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  visibility(): Visibility;
+  onChange(listener: (visibility: Visibility) => void): void;
+  /** Hears every `homeport://` link, the one that launched the app included. */
+  onLink(listener: (url: string) => void): void;
+}

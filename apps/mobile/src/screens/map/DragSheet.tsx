@@ -1,0 +1,92 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Animated, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../theme/palette-context';
+import { DURATION_MS, MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
+
+export const HANDLE_HEIGHT = 28;
+const FLICK_MS = 150;
+
+type Stop = 'low' | 'resting' | 'full';
+const STOPS: Stop[] = ['low', 'resting', 'full'];
+
+interface DragSheetProps {
+  restingHeight: number;
+  fullHeight: number;
+  children: ReactNode;
+}
+
+/** The panel over the map. Drag or tap its handle to see more of the list or more of the map. */
+export function DragSheet({ restingHeight, fullHeight, children }: DragSheetProps): ReactNode {
+  const palette = usePalette();
+  const [height] = useState(() => new Animated.Value(0));
+  // An object, so that letting go at the same stop also springs back to it.
+  const [target, setTarget] = useState<{ stop: Stop }>({ stop: 'resting' });
+  const heights = useMemo(
+    () => ({ low: MIN_HEIGHT.touch, resting: restingHeight, full: fullHeight }),
+    [restingHeight, fullHeight],
+  );
+
+  useEffect(() => {
+    const toValue = heights[target.stop];
+    Animated.timing(height, {
+      toValue,
+      duration: DURATION_MS.entrance,
+      useNativeDriver: false,
+    }).start();
+  }, [height, heights, target]);
+
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > SPACE.xs,
+        onPanResponderMove: (_, { dy }) =>
+          height.setValue(Math.max(heights.low, Math.min(heights.full, heights[target.stop] - dy))),
+        onPanResponderEnd: (_, { dy, vy }) =>
+          setTarget({ stop: nearestStop(heights, heights[target.stop] - dy - vy * FLICK_MS) }),
+      }),
+    [height, heights, target],
+  );
+
+  const nextStop = target.stop === 'resting' ? 'full' : 'resting';
+  return (
+    <Animated.View
+      style={[
+        styles.sheet,
+        { height, backgroundColor: palette.panel, borderColor: palette.divider },
+      ]}
+    >
+      <View {...panHandlers}>
+        <Pressable
+          role="button"
+          aria-label={target.stop === 'full' ? 'Show more of the map' : 'Show more of the list'}
+          hitSlop={SPACE.md}
+          onPress={() => setTarget({ stop: nextStop })}
+          style={styles.handle}
+        >
+          <View style={[styles.grip, { backgroundColor: palette.outline }]} />
+        </Pressable>
+      </View>
+      <ScrollView>{children}</ScrollView>
+    </Animated.View>
+  );
+}
+
+function nearestStop(heights: Record<Stop, number>, height: number): Stop {
+  const gap = (stop: Stop): number => Math.abs(heights[stop] - height);
+  return STOPS.reduce((best, stop) => (gap(stop) < gap(best) ? stop : best));
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    position: 'absolute',
+    left: -1,
+    right: -1,
+    bottom: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 36, height: SPACE.xs, borderRadius: RADIUS.badge },
+});

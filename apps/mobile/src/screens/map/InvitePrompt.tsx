@@ -1,0 +1,14 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Inset } from '../../components/Inset';
+import { Text } from '../../components/Text';
+
+export function InvitePrompt({ onInvite }: { onInvite(): void }): ReactNode {
+  return (
+    <Inset>
+      <Text tone="secondary">Send someone a code, and you will see each other here.</Text>
+      <Button label="Invite your family" glyph={UserPlus} onPress={onInvite} />
+    </Inset>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { Member } from '../../circles/circle';
+import { Avatar } from '../../components/Avatar';
+import { Row } from '../../components/Row';
+import { SharingBadge } from '../../components/SharingBadge';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/use-now';
+import { usePosition } from '../../hooks/use-position';
+import { useSharingState } from '../../hooks/use-sharing-state';
+import { useWhereabouts } from '../../hooks/use-whereabouts';
+import { freshnessLabel, isStale } from '../../location/freshness';
+
+export function MemberRow({ member, onPress }: { member: Member; onPress(): void }): ReactNode {
+  const position = usePosition(member.id);
+  const { state } = useSharingState(member);
+  const now = useNow();
+
+  return (
+    <Row
+      title={member.isMe ? `${member.name} (you)` : member.name}
+      detail={useWhereabouts(member)}
+      leading={<Avatar person={member} isGrey={position && isStale(position.ts, now)} />}
+      trailing={
+        state === 'active' ? (
+          <Text variant="detail" tone="secondary">
+            {position && freshnessLabel(position.ts, now)}
+          </Text>
+        ) : (
+          <SharingBadge state={state} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Member } from '../../circles/circle';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Row';
+import { SharingBadge } from '../../components/SharingBadge';
+import { useNow } from '../../hooks/use-now';
+import { usePosition } from '../../hooks/use-position';
+import { useSharingState } from '../../hooks/use-sharing-state';
+import { useWhereabouts } from '../../hooks/use-whereabouts';
+import { isLowBattery } from '../../location/battery';
+import { freshnessLabel, isStale } from '../../location/freshness';
+import { SPACE } from '../../theme/tokens';
+
+export function MemberSummary({ member }: { member: Member }): ReactNode {
+  const position = usePosition(member.id);
+  const { state } = useSharingState(member);
+  const now = useNow();
+
+  return (
+    <Row
+      leading={<Avatar person={member} isGrey={position && isStale(position.ts, now)} />}
+      title={useWhereabouts(member)}
+      detail={position && `Updated ${freshnessLabel(position.ts, now).toLowerCase()}`}
+      trailing={
+        <View style={styles.badges}>
+          {state !== 'active' && <SharingBadge state={state} />}
+          {position && <BatteryBadge battery={position.battery} />}
+        </View>
+      }
+    />
+  );
+}
+
+function BatteryBadge({ battery }: { battery: number | null }): ReactNode {
+  const label = battery === null ? 'Unknown' : `${battery}%`;
+  const isLow = isLowBattery(battery);
+  return (
+    <View accessible role="img" aria-label={`Battery ${label}`}>
+      <Badge
+        label={label}
+        glyph={isLow ? BatteryLow : BatteryMedium}
+        tone={isLow ? 'caution' : 'secondary'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ badges: { alignItems: 'flex-end', gap: SPACE.xs } });
