@@ -7,6 +7,7 @@ import { build, preview } from 'vite';
 
 const configFile = join(__dirname, '../dev/preview/vite.config.mjs');
 const QUIET = ['--disable-background-networking', '--disable-component-update', '--disable-quic'];
+const NOT_BEHIND_ANOTHER_SCREEN = ':not([aria-hidden=true] *, [inert] *)';
 
 function findChromium() {
   const folders = process.env.PATH.split(delimiter);
@@ -81,7 +82,8 @@ async function openWorkbench(browser, url, relay, { width = 390, height = 800, s
 function phoneOn(page, name) {
   const frame = page.locator(`iframe[name=${name}]`);
   const screen = frame.contentFrame();
-  const shown = (locator) => locator.filter({ visible: true }).last();
+  const shown = (locator) =>
+    locator.and(screen.locator(NOT_BEHIND_ANOTHER_SCREEN)).filter({ visible: true }).last();
   const named = (label) =>
     screen.getByText(label, { exact: true }).or(screen.getByLabel(label, { exact: true }));
 

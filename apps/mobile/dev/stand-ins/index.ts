@@ -2,6 +2,7 @@ import type { Primitives, ScryptCost } from '@homeport/crypto';
 import type { Clock } from '@homeport/shared';
 import type { Ports } from '../../src/ports';
 import type { Storage } from '../../src/ports/storage';
+import { createStandInAuthenticator, type StandInAuthenticator } from './authenticator';
 import { createStandInHaptics, type StandInHaptics } from './haptics';
 import { createStandInLifecycle, type StandInLifecycle } from './lifecycle';
 import { createStandInLocator, type StandInLocator } from './locator';
@@ -22,6 +23,7 @@ export interface StandIns extends Ports {
   lifecycle: StandInLifecycle;
   otherApps: StandInOtherApps;
   haptics: StandInHaptics;
+  authenticator: StandInAuthenticator;
 }
 
 /** What differs between Node and a browser. */
@@ -51,5 +53,6 @@ export function createStandIns(host: Host): StandIns {
     lifecycle: createStandInLifecycle(),
     otherApps: createStandInOtherApps(),
     haptics: createStandInHaptics(),
+    authenticator: createStandInAuthenticator(),
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { longestMonth } from './birthday-dates';
 
 export const MAX_NAME_LENGTH = 40;
 
@@ -26,13 +27,22 @@ export const Name = z
   .max(MAX_NAME_LENGTH, `Use up to ${MAX_NAME_LENGTH} characters.`);
 
 /** With no year, so that it gives away no one's age. */
-export const Birthday = z.object({ month: z.int().min(1).max(12), day: z.int().min(1).max(31) });
+export const Birthday = z
+  .object({
+    month: z.int('Choose a month too.').min(1).max(12),
+    day: z.int('Enter the day as a number.').min(1, 'Enter the day too.'),
+  })
+  .refine(({ month, day }) => day <= longestMonth(month), 'That month has no such day.');
 export type Birthday = z.infer<typeof Birthday>;
+
+const PhoneNumber = z
+  .string()
+  .regex(/^\(?\+?[\d\s()./\u2010-\u2015-]{2,28}\d$/, 'Use digits, with + for the country code.');
 
 export const Profile = z.object({
   name: Name,
   color: MemberColor,
-  phone: z.string().max(30).optional(),
+  phone: PhoneNumber.optional(),
   birthday: Birthday.optional(),
 });
 export type Profile = z.infer<typeof Profile>;

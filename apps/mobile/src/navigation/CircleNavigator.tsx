@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useState, type ReactNode } from 'react';
 import { circleRoutes } from './circle-routes';
 import { Stack, type Routes } from './routes';
+import { settingsRoutes } from './settings-routes';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './use-navigation-theme';
 import { usePendingDestination } from './use-pending-destination';
@@ -20,6 +21,7 @@ export function CircleNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {circleRoutes}
+        {settingsRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

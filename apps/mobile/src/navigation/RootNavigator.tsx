@@ -5,6 +5,7 @@ import { useApp } from '../hooks/use-app';
 import { CircleContext } from '../hooks/use-circle';
 import { RemovedSheet } from '../screens/circles/RemovedSheet';
 import { CircleNavigator } from './CircleNavigator';
+import { LockGate } from './LockGate';
 import { OnboardingNavigator } from './OnboardingNavigator';
 
 /** Stored state picks the stack. */
@@ -15,12 +16,14 @@ export function RootNavigator(): ReactNode {
 
   return (
     <CircleContext value={circle}>
-      {circle && isSetUp ? (
-        <CircleNavigator />
-      ) : (
-        <OnboardingNavigator hasCircle={Boolean(circle)} />
-      )}
-      <RemovedSheet />
+      <LockGate>
+        {circle && isSetUp ? (
+          <CircleNavigator />
+        ) : (
+          <OnboardingNavigator hasCircle={Boolean(circle)} />
+        )}
+        <RemovedSheet />
+      </LockGate>
     </CircleContext>
   );
 }

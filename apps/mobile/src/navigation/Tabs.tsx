@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import MapGlyph from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../components/Icon';
@@ -10,6 +11,7 @@ import { usePalette } from '../theme/palette-context';
 import { SPACE, TYPE } from '../theme/tokens';
 import { MapRoute } from './circle-routes';
 import type { TabRoutes } from './routes';
+import { SettingsRoute } from './settings-routes';
 
 const BAR_HEIGHT = 60;
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -34,6 +36,7 @@ export function Tabs(): ReactNode {
       }}
     >
       <Tab.Screen name="Map" component={MapRoute} options={withIcon(MapGlyph)} />
+      <Tab.Screen name="Settings" component={SettingsRoute} options={withIcon(Settings)} />
     </Tab.Navigator>
   );
 }

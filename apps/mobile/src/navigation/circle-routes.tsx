@@ -22,7 +22,13 @@ export function MapRoute(): ReactNode {
 }
 
 function MemberRoute({ navigation, route }: RouteProps<'Member'>): ReactNode {
-  return <MemberScreen memberId={route.params.id} onBack={navigation.goBack} />;
+  return (
+    <MemberScreen
+      memberId={route.params.id}
+      onBack={navigation.goBack}
+      onEditProfile={() => navigation.navigate('Profile')}
+    />
+  );
 }
 
 function InviteRoute({ navigation }: RouteProps<'Invite'>): ReactNode {

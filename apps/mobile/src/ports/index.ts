@@ -1,5 +1,6 @@
 import type { Primitives, ScryptCost } from '@homeport/crypto';
 import type { Clock } from '@homeport/shared';
+import type { Authenticator } from './authenticator';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
 import type { Locator } from './locator';
@@ -25,6 +26,7 @@ export interface Ports {
   lifecycle: Lifecycle;
   otherApps: OtherApps;
   haptics: Haptics;
+  authenticator: Authenticator;
   /** For a fault that no screen can show. It stays on the phone. */
   reportError(error: unknown): void;
 }

@@ -6,6 +6,7 @@ import { useCircle } from '../../hooks/use-circle';
 import { CircleSwitcherSheet } from '../circles/CircleSwitcherSheet';
 import { FamilyMap } from './FamilyMap';
 import { PermissionBanner } from './PermissionBanner';
+import { SharingBanners } from './SharingBanners';
 import { UnsentBanner } from './UnsentBanner';
 import { useMapStatus } from './use-map-status';
 
@@ -27,6 +28,7 @@ export function MapScreen(props: MapScreenProps): ReactNode {
       titleMenu={{ label: 'Switch circle', onPress: () => setSwitching(true) }}
       trailing={<IconButton glyph={UserPlus} label="Invite someone" onPress={props.onInvite} />}
     >
+      <SharingBanners />
       <PermissionBanner />
       <UnsentBanner />
       <FamilyMap onMember={props.onMember} onInvite={props.onInvite} />

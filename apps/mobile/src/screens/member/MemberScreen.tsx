@@ -2,14 +2,20 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import type { Member } from '../../circles/circle';
 import { EmptyState } from '../../components/EmptyState';
+import { Inset } from '../../components/Inset';
+import { ReachButtons } from '../../components/ReachButtons';
 import { Screen } from '../../components/Screen';
 import { useCircle, useMembers } from '../../hooks/use-circle';
+import { usePosition } from '../../hooks/use-position';
+import { BirthdayRow } from './BirthdayRow';
+import { LostPhoneRow } from './LostPhoneRow';
 import { MemberMap } from './MemberMap';
 import { MemberSummary } from './MemberSummary';
 
 interface MemberScreenProps {
   memberId: string;
   onBack(): void;
+  onEditProfile(): void;
 }
 
 export function MemberScreen(props: MemberScreenProps): ReactNode {
@@ -22,11 +28,21 @@ export function MemberScreen(props: MemberScreenProps): ReactNode {
   );
 }
 
-function MemberDetail({ member, onBack }: MemberScreenProps & { member: Member }): ReactNode {
+function MemberDetail(props: MemberScreenProps & { member: Member }): ReactNode {
+  const { member, onBack } = props;
+  const position = usePosition(member.id);
+  const isReachable = !member.isMe && Boolean(member.phone ?? position);
   return (
     <Screen title={member.name} status={useCircle().name} onBack={onBack}>
       <MemberMap member={member} />
       <MemberSummary member={member} />
+      {isReachable && (
+        <Inset>
+          <ReachButtons phone={member.phone} at={position} />
+        </Inset>
+      )}
+      <BirthdayRow member={member} onEditProfile={props.onEditProfile} />
+      <LostPhoneRow member={member} />
     </Screen>
   );
 }
