@@ -4,6 +4,7 @@ import { createCore, type Core } from './core/create-core';
 import { startCore } from './core/start-core';
 import { createStatuses, type Statuses } from './location/statuses';
 import { createLock, type Lock } from './lock/lock';
+import { createPlaces, type Places } from './places/places';
 import type { Ports } from './ports';
 import { createPreferences, type Preferences } from './store/preferences';
 
@@ -11,19 +12,19 @@ export interface Homeport extends Core {
   preferences: Preferences;
   statuses: Statuses;
   lock: Lock;
+  places: Places;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
 export async function createApp(ports: Ports): Promise<Homeport> {
   const core = await createCore(ports);
-  const app: Homeport = {
-    ...core,
-    preferences: createPreferences(core.stores),
-    statuses: createStatuses(core),
-    lock: createLock(core),
-  };
+  const preferences = createPreferences(core.stores);
+  const statuses = createStatuses(core);
+  const lock = createLock(core);
+  const places = createPlaces(core);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
+
   startCore(core);
-  return app;
+  return { ...core, preferences, statuses, lock, places };
 }
