@@ -59,6 +59,16 @@ CREATE TABLE "points" (
 	CONSTRAINT "points_member_id_id_pk" PRIMARY KEY("member_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "push_jobs" (
+	"device_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"priority" text NOT NULL,
+	"failures" integer NOT NULL,
+	"due_ts" bigint NOT NULL,
+	CONSTRAINT "push_jobs_device_id_record_id_pk" PRIMARY KEY("device_id","record_id")
+);
+--> statement-breakpoint
 CREATE TABLE "records" (
 	"circle_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -85,6 +95,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_device_id_devices_id_fk" FOREIGN K
 ALTER TABLE "holds" ADD CONSTRAINT "holds_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holds" ADD CONSTRAINT "holds_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holds" ADD CONSTRAINT "holds_awaited_member_id_members_id_fk" FOREIGN KEY ("awaited_member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invites_circle" ON "invites" USING btree ("circle_id");--> statement-breakpoint
@@ -94,5 +105,6 @@ CREATE INDEX "holds_due" ON "holds" USING btree ("due_ts");--> statement-breakpo
 CREATE INDEX "holds_sender" ON "holds" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "holds_awaited_member" ON "holds" USING btree ("awaited_member_id");--> statement-breakpoint
 CREATE INDEX "points_member_received" ON "points" USING btree ("member_id","received_us");--> statement-breakpoint
+CREATE INDEX "push_jobs_due" ON "push_jobs" USING btree ("priority","due_ts");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_order" ON "records" USING btree ("circle_id","ts");--> statement-breakpoint
 CREATE INDEX "records_standing" ON "records" USING btree ("circle_id","type","ts") WHERE is_standing;

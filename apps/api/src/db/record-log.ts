@@ -1,6 +1,7 @@
 import { TRUST_TYPES, type Appended, type NewRecord, type RecordType } from '@homeport/shared';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { LockedCircle } from './circle-lock';
+import { queuePushes } from './push-jobs';
 import { circles } from './schema/circles';
 import { records } from './schema/records';
 
@@ -30,6 +31,7 @@ export async function appendRecord(
     .values({ ...record, circleId: circle.id, subjectId: subject?.id, isStanding });
   await tx.update(circles).set({ lastRecordTs: record.ts }).where(eq(circles.id, circle.id));
   circle.lastRecordTs = record.ts;
+  await queuePushes(locked, senderId, incoming);
   return { record, previousTs };
 }
 
