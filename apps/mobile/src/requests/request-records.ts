@@ -11,8 +11,9 @@ const Dated = z.object({ ts: Timestamp });
 /** `checkin` asks one member and `checkin_all` asks everyone. `checked_in` is the check-in itself. */
 const Opening = z.discriminatedUnion('kind', [
   Dated.extend({ kind: z.literal('pickup'), spot: Spot.optional() }),
-  Dated.extend({ kind: z.enum(['onmyway', 'walk', 'checked_in']), spot: Spot }),
+  Dated.extend({ kind: z.enum(['onmyway', 'walk']), spot: Spot }),
   Dated.extend({ kind: z.enum(['checkin', 'checkin_all']), askedIds: z.array(Id) }),
+  Dated.extend({ kind: z.literal('checked_in'), spot: Spot, answeredIds: z.array(Id) }),
 ]);
 export type Opening = z.infer<typeof Opening>;
 export type RequestKind = Opening['kind'];
