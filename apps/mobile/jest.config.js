@@ -4,6 +4,7 @@ const ES_MODULES = [
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
+  '@rapideditor',
   '@scure',
   'nanoevents',
   'uuid',

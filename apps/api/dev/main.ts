@@ -22,7 +22,9 @@ const log = createLog('info');
 const db = openDatabase(url.href, log);
 await migrateDatabase(db, MIGRATIONS_FOLDER);
 
-const api = await createRelay(createDevParts(db, systemClock, log));
+const parts = createDevParts(db, systemClock, log);
+const api = await createRelay(parts);
+parts.pushSender.addReplayRoute(api);
 const port = Number(process.env.PORT ?? 8080);
 await api.listen({ host: process.env.HOST ?? '127.0.0.1', port });
 console.log(`Server: http://localhost:${port}`);

@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { createRelay } from '../src/create-relay';
 import { migrateDatabase, openDatabase } from '../src/db/database';
 import { createLog } from '../src/log';
-import type { Api, RelayParts } from '../src/relay';
+import type { Api } from '../src/relay';
 import type { RelaySettings } from '../src/settings';
-import { createDevParts } from './dev-parts';
+import { createDevParts, type DevParts } from './dev-parts';
 import { createJumpingClock, type JumpingClock } from './jumping-clock';
 import {
   createDatabase,
@@ -22,7 +22,7 @@ export interface ThrowawayRelay {
   url: string;
   databaseUrl: string;
   clock: JumpingClock;
-  parts: RelayParts;
+  parts: DevParts;
   logLines: string[];
   query(text: string, values?: unknown[]): Promise<Record<string, unknown>[]>;
   stop(): Promise<void>;
@@ -54,6 +54,7 @@ export async function startThrowawayRelay({
   let api: Api | undefined;
   async function listen(port: number): Promise<string> {
     api = await createRelay(parts);
+    parts.pushSender.addReplayRoute(api);
     return api.listen({ host: '127.0.0.1', port });
   }
 

@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import { createRelay } from './create-relay';
 import { migrateDatabase, openDatabase } from './db/database';
 import { createLog } from './log';
+import { createGatewaySender } from './push/gateway-sender';
 import { readSettings } from './settings';
 
 const verdict = readSettings(process.env);
@@ -17,7 +18,13 @@ const log = createLog(settings.LOG_LEVEL);
 const db = openDatabase(settings.DATABASE_URL, log);
 await migrateDatabase(db, fileURLToPath(new URL('migrations', import.meta.url)));
 
-const api = await createRelay({ db, log, settings, clock: systemClock });
+const api = await createRelay({
+  db,
+  log,
+  settings,
+  clock: systemClock,
+  pushSender: createGatewaySender(db, log, settings),
+});
 const address = await api.listen({ host: settings.HOST, port: settings.PORT });
 log.info({ address }, 'listening');
 

@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import type { Quota } from './auth/quota';
 import type { Database } from './db/database';
 import type { PointWriter } from './db/point-writer';
+import type { PushSender } from './push/push-sender';
 import type { RelaySettings } from './settings';
 import type { Announcer } from './ws/announcer';
 import type { RosterCache } from './ws/roster-cache';
@@ -17,6 +18,8 @@ export interface RelayParts {
   clock: Clock;
   log: Logger;
   settings: RelaySettings;
+  /** Null when the operator has set no gateway. */
+  pushSender: PushSender | null;
 }
 
 /** What routes, acts and jobs work with. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PushSettings } from './push/push-settings';
 
 const Count = z.coerce.number('must be a number').int('must be a whole number');
 const Allowance = Count.min(1, 'must be at least 1');
@@ -13,6 +14,7 @@ export const RelaySettings = z.object({
   REGISTRATIONS_PER_HOUR: Allowance.default(120),
   ACTS_PER_MINUTE: Allowance.default(600),
   FAILED_LOOKUPS_PER_HOUR: Allowance.default(60),
+  GAZETTEER_REQUESTS_PER_MINUTE: Allowance.default(120),
 });
 export type RelaySettings = z.infer<typeof RelaySettings>;
 
@@ -21,6 +23,7 @@ const Settings = RelaySettings.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: Count.min(0, 'must be 0 to 65535').max(65_535, 'must be 0 to 65535').default(8080),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...PushSettings.shape,
 });
 export type Settings = z.infer<typeof Settings>;
 

@@ -2,6 +2,7 @@ import { keepBirthdayReminders } from './circles/birthday-reminders';
 import { announceCircleChanges } from './circles/circle-notices';
 import { createCore, type Core } from './core/create-core';
 import { startCore } from './core/start-core';
+import { createDriving, type Driving } from './driving/driving';
 import { createStatuses, type Statuses } from './location/statuses';
 import { createLock, type Lock } from './lock/lock';
 import { createPlaces, type Places } from './places/places';
@@ -13,6 +14,7 @@ export interface Homeport extends Core {
   statuses: Statuses;
   lock: Lock;
   places: Places;
+  driving: Driving;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
@@ -22,9 +24,10 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const statuses = createStatuses(core);
   const lock = createLock(core);
   const places = createPlaces(core);
+  const driving = createDriving(core);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
 
   startCore(core);
-  return { ...core, preferences, statuses, lock, places };
+  return { ...core, preferences, statuses, lock, places, driving };
 }

@@ -5,6 +5,7 @@ export * from './envelope';
 export * from './ids';
 export * from './invite-seal';
 export * from './json-bytes';
+export * from './media-seal';
 export * from './node-style-primitives';
 export * from './primitives';
 export * from './registration';

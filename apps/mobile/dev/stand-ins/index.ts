@@ -2,6 +2,7 @@ import type { Primitives, ScryptCost } from '@homeport/crypto';
 import type { Clock } from '@homeport/shared';
 import type { Ports } from '../../src/ports';
 import type { Storage } from '../../src/ports/storage';
+import { createStandInAccelerometer, type StandInAccelerometer } from './accelerometer';
 import { createStandInAuthenticator, type StandInAuthenticator } from './authenticator';
 import { createStandInHaptics, type StandInHaptics } from './haptics';
 import { createStandInLifecycle, type StandInLifecycle } from './lifecycle';
@@ -10,6 +11,7 @@ import { createStandInNetwork, type StandInNetwork } from './network';
 import { createStandInNotifier, type StandInNotifier } from './notifier';
 import { createStandInOtherApps, type StandInOtherApps } from './other-apps';
 import { createStandInPermissions, type StandInPermissions } from './permissions';
+import { createStandInPush, type StandInPush } from './push';
 import { createStandInSecrets } from './storage';
 
 const CHEAP_INVITES: ScryptCost = { N: 2 ** 4, r: 1, p: 1 };
@@ -24,6 +26,8 @@ export interface StandIns extends Ports {
   otherApps: StandInOtherApps;
   haptics: StandInHaptics;
   authenticator: StandInAuthenticator;
+  push: StandInPush;
+  accelerometer: StandInAccelerometer;
 }
 
 /** What differs between Node and a browser. */
@@ -38,6 +42,8 @@ export interface Host {
 
 export function createStandIns(host: Host): StandIns {
   const { clock, primitives, reportError } = host;
+  const network = createStandInNetwork(host.serverUrl, host.WebSocket);
+  const notifier = createStandInNotifier(clock);
   return {
     platform: 'android',
     clock,
@@ -46,13 +52,15 @@ export function createStandIns(host: Host): StandIns {
     inviteCost: CHEAP_INVITES,
     secrets: createStandInSecrets(host.openStorage('secrets')),
     storage: host.openStorage('storage'),
-    network: createStandInNetwork(host.serverUrl, host.WebSocket),
+    network,
     locator: createStandInLocator(clock),
     permissions: createStandInPermissions(),
-    notifier: createStandInNotifier(clock),
+    notifier,
     lifecycle: createStandInLifecycle(),
     otherApps: createStandInOtherApps(),
     haptics: createStandInHaptics(),
     authenticator: createStandInAuthenticator(),
+    push: createStandInPush(network, notifier),
+    accelerometer: createStandInAccelerometer(clock),
   };
 }

@@ -1,5 +1,5 @@
 import { primitives } from '@homeport/api/auth/primitives';
-import { distanceM, SECOND_MS } from '@homeport/shared';
+import { DAY_MS, distanceM, SECOND_MS } from '@homeport/shared';
 import WebSocket from 'ws';
 import { createStandIns } from '../../dev/stand-ins';
 import { createMemoryStorage } from '../../dev/stand-ins/storage';
@@ -75,6 +75,25 @@ export async function startTestPhone({ url, clock }) {
       await ports.locator.report(reading);
     },
 
+    /** Has `around` stand between the app and its next request to a path that ends this way. */
+    interceptOnce(ending, around) {
+      const { sendRequest } = ports.network;
+      let isSpent = false;
+      ports.network.sendRequest = (config) => {
+        if (isSpent || !config.url.endsWith(ending)) return sendRequest(config);
+        isSpent = true;
+        return around(() => sendRequest(config));
+      };
+    },
+
+    /** The other's points of the last day, as this phone has them. */
+    trailOf: (other) =>
+      phone.app.positions.between(
+        phone.circle.id,
+        phone.memberIdOf(other),
+        clock.now() - DAY_MS,
+        clock.now() + 1,
+      ),
     memberIdOf: (other) => other.app.circles.get(phone.circle.id).myId,
     positionOf: (other) => phone.app.positions.latest(phone.circle.id, phone.memberIdOf(other)),
     memberNames: () => membersOf(phone.circle).map((member) => member.name),

@@ -5,7 +5,7 @@ import type { CircleList } from '../circles/circle-list';
 import type { Envelopes } from '../circles/envelopes';
 import type { Base } from '../core/base';
 import type { Consent } from './consent';
-import { createHistory } from './history';
+import { createHistory, type History } from './history';
 import { isNewer, Point, toPosition, type Position } from './point';
 
 /** Where each member is and has been. A paused member is nowhere. */
@@ -21,6 +21,8 @@ export interface Positions {
   receive(circleId: string, points: StoredPoint[]): boolean;
   /** When the server got the member's newest point that it has told us of since launch. */
   newestUs(memberId: string): number;
+  /** Unlike the rest, it does not hide the paused. */
+  history: History;
 }
 
 type PositionsParts = Base & { circles: CircleList; envelopes: Envelopes; consent: Consent };
@@ -60,6 +62,7 @@ export function createPositions(parts: PositionsParts): Positions {
 
   return {
     storeOf,
+    history,
     open,
     add,
     newestUs: (memberId) => newestUs.get(memberId) ?? 0,

@@ -1,5 +1,6 @@
 import type { Primitives, ScryptCost } from '@homeport/crypto';
 import type { Clock } from '@homeport/shared';
+import type { Accelerometer } from './accelerometer';
 import type { Authenticator } from './authenticator';
 import type { Haptics } from './haptics';
 import type { Lifecycle } from './lifecycle';
@@ -8,6 +9,7 @@ import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { OtherApps } from './other-apps';
 import type { Permissions } from './permissions';
+import type { Push } from './push';
 import type { Secrets } from './secrets';
 import type { Storage } from './storage';
 
@@ -27,6 +29,8 @@ export interface Ports {
   otherApps: OtherApps;
   haptics: Haptics;
   authenticator: Authenticator;
+  push: Push;
+  accelerometer: Accelerometer;
   /** For a fault that no screen can show. It stays on the phone. */
   reportError(error: unknown): void;
 }

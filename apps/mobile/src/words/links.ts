@@ -3,7 +3,8 @@ import type { Ports } from '../ports';
 
 /** Keeps only what can be dialled, so that no one's "number" can carry anything else. */
 export function callLink(phone: string): string {
-  return `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/(?!^\+)\D/g, '')}`;
+  if (!phone.includes('+')) return `tel:${phone.replace(/\D/g, '')}`;
+  return `tel:+${phone.replace('(0)', '').replace(/\D/g, '')}`;
 }
 
 export function directionsLink(platform: Ports['platform'], { lat, lon }: LatLon): string {
