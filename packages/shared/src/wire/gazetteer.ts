@@ -94,8 +94,6 @@ export type SearchQuery = z.infer<typeof SearchQuery>;
 
 export const SearchMatch = NamedSpot.extend({
   kind: z.enum(['town', 'street', 'school', ...HelpKind.options]),
-  /** With it, the match is that house on the street. */
-  number: z.string().optional(),
   /** What tells it from others of its name: an address, a town or a country. */
   detail: z.string(),
   /** Higher is better. Only the phone knows which of several equals is nearest. */
