@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { tierOf } from './tiers';
+import { DAY_MS, HOUR_MS } from './time';
 
 const NOW = 1000;
 const active = { payerMemberId: 'ada', productId: 'monthly', expiresAt: 2000, status: 'active' };
@@ -19,6 +20,14 @@ describe('tierOf', () => {
 
   it('is free once the paid period is over', () => {
     expect(tierOf({ ...active, expiresAt: NOW }, NOW)).toBe('free');
+  });
+
+  it('stays paid while news of a renewal is on its way', () => {
+    expect(tierOf({ ...active, willRenew: true }, active.expiresAt + HOUR_MS)).toBe('pro');
+  });
+
+  it('is free once a renewal is a day overdue', () => {
+    expect(tierOf({ ...active, willRenew: true }, active.expiresAt + DAY_MS)).toBe('free');
   });
 
   it('is free when the store ends the subscription early', () => {

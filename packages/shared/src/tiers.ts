@@ -41,12 +41,17 @@ export const Subscription = z.object({
   /** The end of the paid period or, during grace, the end of grace. */
   expiresAt: Timestamp,
   status: z.enum(['active', 'grace', 'expired']),
+  willRenew: z.boolean(),
 });
 export type Subscription = z.infer<typeof Subscription>;
 
+/** A store renews at the last moment, and the news takes time to reach the server and each phone. */
+const RENEWAL_LEEWAY_MS = DAY_MS;
+
 export function tierOf(subscription: Subscription | null, now: number): Tier {
   if (!subscription || subscription.status === 'expired') return 'free';
-  return now < subscription.expiresAt ? 'pro' : 'free';
+  const leewayMs = subscription.willRenew ? RENEWAL_LEEWAY_MS : 0;
+  return now < subscription.expiresAt + leewayMs ? 'pro' : 'free';
 }
 
 export function limitsOf(subscription: Subscription | null, now: number): TierLimits {

@@ -7,9 +7,9 @@ export async function findSubscription(
   db: Queryable,
   circleId: string,
 ): Promise<Subscription | null> {
-  const { payerMemberId, productId, expiresAt, status } = subscriptions;
+  const { payerMemberId, productId, expiresAt, status, willRenew } = subscriptions;
   const [subscription] = await db
-    .select({ payerMemberId, productId, expiresAt, status })
+    .select({ payerMemberId, productId, expiresAt, status, willRenew })
     .from(subscriptions)
     .where(eq(subscriptions.circleId, circleId));
   return subscription ?? null;

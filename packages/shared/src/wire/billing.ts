@@ -23,6 +23,9 @@ export const Receipt = z.object({
 });
 export type Receipt = z.infer<typeof Receipt>;
 
+/** Extra members and places outlast a subscription, so free moves would upgrade many circles. */
+export const DAYS_BETWEEN_MOVES = 30;
+
 export const ReceiptClaim = z.object({
   receipt: Receipt,
   /** The payer has agreed to take the purchase away from the circle that it covers now. */
