@@ -81,12 +81,25 @@ CREATE TABLE "records" (
 	CONSTRAINT "records_circle_id_id_pk" PRIMARY KEY("circle_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"circle_id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"expires_at" bigint NOT NULL,
+	CONSTRAINT "checkouts_member" UNIQUE("member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"circle_id" uuid PRIMARY KEY NOT NULL,
 	"payer_member_id" uuid NOT NULL,
 	"product_id" text NOT NULL,
 	"expires_at" bigint NOT NULL,
-	"status" text NOT NULL
+	"status" text NOT NULL,
+	"will_renew" boolean DEFAULT false NOT NULL,
+	"purchase_id" text,
+	"receipt" jsonb,
+	"moved_at" bigint,
+	"recheck_at" bigint,
+	CONSTRAINT "subscriptions_purchase" UNIQUE("purchase_id")
 );
 --> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -97,6 +110,8 @@ ALTER TABLE "holds" ADD CONSTRAINT "holds_sender_id_members_id_fk" FOREIGN KEY (
 ALTER TABLE "holds" ADD CONSTRAINT "holds_awaited_member_id_members_id_fk" FOREIGN KEY ("awaited_member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invites_circle" ON "invites" USING btree ("circle_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_circle_device" ON "members" USING btree ("circle_id","device_id");--> statement-breakpoint
@@ -107,4 +122,5 @@ CREATE INDEX "holds_awaited_member" ON "holds" USING btree ("awaited_member_id")
 CREATE INDEX "points_member_received" ON "points" USING btree ("member_id","received_us");--> statement-breakpoint
 CREATE INDEX "push_jobs_due" ON "push_jobs" USING btree ("priority","due_ts");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_order" ON "records" USING btree ("circle_id","ts");--> statement-breakpoint
-CREATE INDEX "records_standing" ON "records" USING btree ("circle_id","type","ts") WHERE is_standing;
+CREATE INDEX "records_standing" ON "records" USING btree ("circle_id","type","ts") WHERE is_standing;--> statement-breakpoint
+CREATE INDEX "subscriptions_recheck" ON "subscriptions" USING btree ("recheck_at");
