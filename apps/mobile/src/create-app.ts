@@ -3,6 +3,7 @@ import { announceCircleChanges } from './circles/circle-notices';
 import { createCore, type Core } from './core/create-core';
 import { startCore } from './core/start-core';
 import { createDriving, type Driving } from './driving/driving';
+import { createGazetteer, type Gazetteer } from './gazetteer/gazetteer';
 import { createStatuses, type Statuses } from './location/statuses';
 import { createLock, type Lock } from './lock/lock';
 import { createPlaces, type Places } from './places/places';
@@ -15,6 +16,7 @@ export interface Homeport extends Core {
   lock: Lock;
   places: Places;
   driving: Driving;
+  gazetteer: Gazetteer;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
@@ -23,11 +25,12 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const preferences = createPreferences(core.stores);
   const statuses = createStatuses(core);
   const lock = createLock(core);
-  const places = createPlaces(core);
   const driving = createDriving(core);
+  const gazetteer = createGazetteer(core);
+  const places = createPlaces(core);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
 
   startCore(core);
-  return { ...core, preferences, statuses, lock, places, driving };
+  return { ...core, preferences, statuses, lock, places, driving, gazetteer };
 }
