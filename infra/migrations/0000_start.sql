@@ -51,6 +51,15 @@ CREATE TABLE "holds" (
 	CONSTRAINT "holds_circle_id_id_pk" PRIMARY KEY("circle_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"circle_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"ts" bigint NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	CONSTRAINT "media_circle_id_id_pk" PRIMARY KEY("circle_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "points" (
 	"id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -108,6 +117,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_device_id_devices_id_fk" FOREIGN K
 ALTER TABLE "holds" ADD CONSTRAINT "holds_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holds" ADD CONSTRAINT "holds_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holds" ADD CONSTRAINT "holds_awaited_member_id_members_id_fk" FOREIGN KEY ("awaited_member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_jobs" ADD CONSTRAINT "push_jobs_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -119,6 +129,7 @@ CREATE INDEX "members_device" ON "members" USING btree ("device_id");--> stateme
 CREATE INDEX "holds_due" ON "holds" USING btree ("due_ts");--> statement-breakpoint
 CREATE INDEX "holds_sender" ON "holds" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "holds_awaited_member" ON "holds" USING btree ("awaited_member_id");--> statement-breakpoint
+CREATE INDEX "media_recent" ON "media" USING btree ("circle_id","ts");--> statement-breakpoint
 CREATE INDEX "points_member_received" ON "points" USING btree ("member_id","received_us");--> statement-breakpoint
 CREATE INDEX "push_jobs_due" ON "push_jobs" USING btree ("priority","due_ts");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_order" ON "records" USING btree ("circle_id","ts");--> statement-breakpoint
