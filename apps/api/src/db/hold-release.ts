@@ -1,8 +1,9 @@
-import { sharingStateOf, type Appended } from '@homeport/shared';
+import { sharingStateOf, type Appended, type NewRecord, type Subject } from '@homeport/shared';
 import { and, asc, eq, lte } from 'drizzle-orm';
 import { lockCircle, type LockedCircle } from './circle-lock';
 import type { Database } from './database';
 import { theHold, type HoldRow } from './holds';
+import { queuePushes } from './push-jobs';
 import { appendRecord } from './record-log';
 import { readRoster } from './rosters';
 import { circles } from './schema/circles';
@@ -36,17 +37,19 @@ export function settleDueHold(db: Database, now: number): Promise<SettledHold | 
       .where(and(theHold(circleId, id), lte(holds.dueTs, now)))
       .returning();
     if (!hold || !(await shouldRelease(locked, hold))) return { circleId };
-
-    const released = await appendRecord(locked, hold.senderId, {
-      id,
-      type: 'alert',
-      envelope: hold.envelope,
-      push: 'high',
-      // A late arrival is news, where a crash or a silent walker stays open until someone ends it.
-      subject: hold.placeId ? undefined : { id, effect: 'set' },
-    });
-    return { circleId, released };
+    return { circleId, released: await release(locked, hold) };
   });
+}
+
+async function release(locked: LockedCircle, hold: HoldRow): Promise<Appended | undefined> {
+  const { id, envelope, placeId, senderId } = hold;
+  // A late arrival is news, where a crash or a silent walker stays open until someone ends it.
+  const subject: Subject | undefined = placeId ? undefined : { id, effect: 'set' };
+  const alert: NewRecord = { id, type: 'alert', envelope, subject };
+  const released = await appendRecord(locked, senderId, alert);
+  // The phone that left the alert is pushed too: it may have been asleep for days.
+  if (released) await queuePushes(locked, { ...alert, push: 'high' });
+  return released;
 }
 
 async function shouldRelease({ tx, circle, now }: LockedCircle, hold: HoldRow): Promise<boolean> {

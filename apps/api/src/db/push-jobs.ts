@@ -12,18 +12,20 @@ const CLAIM_MS = 20 * SECOND_MS;
 
 export type PushJob = typeof pushJobs.$inferSelect;
 
-/** If the record asks for a push, queues one for each other member that can take it. */
+/** If the record asks for a push, queues one for each member whose phone can take it. */
 export async function queuePushes(
   { tx, members, now }: LockedCircle,
-  senderId: string,
   record: NewRecord,
+  exceptMemberId?: string,
 ): Promise<void> {
   if (!record.push) return;
-  const otherIds = members.filter(({ id }) => id !== senderId).map(({ deviceId }) => deviceId);
+  const deviceIds = members
+    .filter(({ id }) => id !== exceptMemberId)
+    .map(({ deviceId }) => deviceId);
   const reachable = await tx
     .select({ deviceId: devices.id })
     .from(devices)
-    .where(and(inArray(devices.id, otherIds), isNotNull(devices.pushToken)));
+    .where(and(inArray(devices.id, deviceIds), isNotNull(devices.pushToken)));
   if (reachable.length === 0) return;
 
   const job = { recordId: record.id, kind: pushKindOf(record), priority: record.push };

@@ -31,7 +31,7 @@ export async function appendRecord(
     .values({ ...record, circleId: circle.id, subjectId: subject?.id, isStanding });
   await tx.update(circles).set({ lastRecordTs: record.ts }).where(eq(circles.id, circle.id));
   circle.lastRecordTs = record.ts;
-  await queuePushes(locked, senderId, incoming);
+  await queuePushes(locked, incoming, senderId);
   return { record, previousTs };
 }
 
