@@ -38,16 +38,3 @@ export function alertLocation({ tracker, consent }: Core, circleId: string): Ale
   if (!fix || !consent.mayShare(circleId, fix.ts)) return null;
   return AlertLocation.safeParse(fix).data ?? null;
 }
-
-export function sendAlertEnd(
-  { records, clock }: Core,
-  { circleId, id }: { circleId: string; id: string },
-  outcome: Outcome,
-): void {
-  records.send(ALERT_END_RECORD, {
-    circleId,
-    body: { alertId: id, outcome, ts: clock.now() },
-    subject: { id, effect: 'close' },
-    push: 'high',
-  });
-}

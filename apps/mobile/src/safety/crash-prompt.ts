@@ -1,0 +1,109 @@
+import { SECOND_MS } from '@homeport/shared';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Core } from '../core/create-core';
+import type { Notice } from '../ports/notifier';
+import { ALERT_RECORD, alertLocation } from './alert-record';
+import type { Alerts } from './alerts';
+
+export const CRASH_COUNTDOWN_MS = 60 * SECOND_MS;
+const NOTICE_ID = 'crash-prompt';
+
+export interface Crash {
+  /** The id of its alert. */
+  id: string;
+  detectedTs: number;
+  /** The question is over, and the alert is out or on its way. */
+  isRaised: boolean;
+}
+
+/** "Are you OK?" The server holds the alert meanwhile, in case this phone does not last. */
+export interface CrashPrompt {
+  store: StoreApi<{ crash?: Crash }>;
+  open(): void;
+  answerOk(): void;
+  askForHelp(): void;
+  /** Puts away the screen of a raised alert. The alert stays open. */
+  dismiss(): void;
+}
+
+export function createCrashPrompt(core: Core, alerts: Alerts): CrashPrompt {
+  const { clock, stores, deadlines, circles, records, notices, newId } = core;
+  const store: CrashPrompt['store'] = stores.saved('crash-prompt', {});
+  const deadline = deadlines.define('crash-prompt', () => raise(false));
+  const askForHelp = (): void => raise(true);
+
+  function unanswered(): Crash | undefined {
+    const { crash } = store.getState();
+    return crash?.isRaised ? undefined : crash;
+  }
+
+  function stopAsking(crash: Crash | undefined): void {
+    store.setState({ crash });
+    deadline.clear();
+    notices.cancel(NOTICE_ID);
+  }
+
+  function raise(hasAskedForHelp: boolean): void {
+    const crash = unanswered();
+    if (!crash) return;
+    alerts.raise(crash.id, { kind: 'crash_unanswered', ts: crash.detectedTs, hasAskedForHelp });
+    stopAsking({ ...crash, isRaised: true });
+  }
+
+  function answerOk(): void {
+    const { crash } = store.getState();
+    if (!crash) return;
+    const hold = { id: crash.id, dueTs: crash.detectedTs + CRASH_COUNTDOWN_MS };
+    for (const circle of circles.all()) records.cancelHold({ ...hold, circleId: circle.id });
+    // With no signal, the server hears of the answer too late.
+    alerts.withdraw(crash.id);
+    stopAsking(undefined);
+  }
+
+  function open(): void {
+    if (unanswered()) return;
+    const crash = { id: newId(), detectedTs: clock.now(), isRaised: false };
+    deadline.set(crash.detectedTs + CRASH_COUNTDOWN_MS);
+    store.setState({ crash });
+    holdAlert(core, crash);
+    notices.show(promptNotice());
+  }
+
+  alerts.events.on('arrived', ({ id }) => id === unanswered()?.id && raise(false));
+  notices.onAction('crash-ok', answerOk);
+  notices.onAction('crash-help', askForHelp);
+
+  return {
+    store,
+    open,
+    answerOk,
+    askForHelp,
+    dismiss: () => store.setState({ crash: unanswered() }),
+  };
+}
+
+function holdAlert(core: Core, { id, detectedTs }: Crash): void {
+  for (const { id: circleId } of core.circles.all()) {
+    core.records.hold(ALERT_RECORD, {
+      circleId,
+      id,
+      dueTs: detectedTs + CRASH_COUNTDOWN_MS,
+      body: { kind: 'crash_unanswered', ts: detectedTs, location: alertLocation(core, circleId) },
+    });
+  }
+}
+
+function promptNotice(): Notice {
+  return {
+    id: NOTICE_ID,
+    channel: 'alerts',
+    title: 'Are you OK?',
+    body: "This may have been a crash. If you don't answer in 60 seconds, we alert your circle.",
+    destination: { screen: 'Safety' },
+    isFullScreen: true,
+    actions: [
+      { id: 'crash-ok', title: "I'm OK" },
+      { id: 'crash-help', title: 'Need help' },
+    ],
+  };
+}
