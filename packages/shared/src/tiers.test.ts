@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { tierOf } from './tiers';
+import { historyKeptFromTs, tierOf } from './tiers';
 import { DAY_MS, HOUR_MS } from './time';
 
 const NOW = 1000;
@@ -32,5 +32,22 @@ describe('tierOf', () => {
 
   it('is free when the store ends the subscription early', () => {
     expect(tierOf({ ...active, status: 'expired' }, NOW)).toBe('free');
+  });
+});
+
+describe('historyKeptFromTs', () => {
+  const expired = { ...active, status: 'expired' };
+  const daysKept = (subscription, now) => (now - historyKeptFromTs(subscription, now)) / DAY_MS;
+
+  it('keeps one day with no subscription', () => {
+    expect(daysKept(null, NOW)).toBe(1);
+  });
+
+  it('keeps 30 days in the week after expiry', () => {
+    expect(daysKept(expired, expired.expiresAt + 6 * DAY_MS)).toBe(30);
+  });
+
+  it('keeps one day once that week is over', () => {
+    expect(daysKept(expired, expired.expiresAt + 7 * DAY_MS)).toBe(1);
   });
 });

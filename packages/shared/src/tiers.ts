@@ -61,3 +61,11 @@ export function limitsOf(subscription: Subscription | null, now: number): TierLi
 export function historyStartTs(subscription: Subscription | null, now: number): number {
   return now - limitsOf(subscription, now).historyDays * DAY_MS;
 }
+
+const LATE_RENEWAL_MS = 7 * DAY_MS;
+
+/** What daily deletion spares. Paid history outlasts its subscription, in case of a late renewal. */
+export function historyKeptFromTs(subscription: Subscription | null, now: number): number {
+  const isSpared = subscription !== null && now < subscription.expiresAt + LATE_RENEWAL_MS;
+  return now - TIER_LIMITS[isSpared ? 'pro' : 'free'].historyDays * DAY_MS;
+}
