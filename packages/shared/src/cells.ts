@@ -32,6 +32,10 @@ export function boundsOfCell({ row, column }: Cell, sizeDeg: number): Bounds {
   return { south, west, north: south + sizeDeg, east: west + sizeDeg };
 }
 
+export function middleOfCell({ row, column }: Cell, sizeDeg: number): LatLon {
+  return { lat: (row + 0.5) * sizeDeg, lon: (column + 0.5) * sizeDeg };
+}
+
 export function withMargin({ south, west, north, east }: Bounds, marginM: number): Bounds {
   const latDeg = marginM / METRES_PER_DEGREE;
   const polewardDeg = Math.min(90, Math.max(-south, north) + latDeg);
