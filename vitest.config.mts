@@ -14,7 +14,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'logic',
-          include: ['{apps,packages}/*/{src,dev,bench}/**/*.test.ts'],
+          include: ['{apps,packages}/*/{src,dev,bench,checks}/**/*.test.ts'],
           exclude: [ACCEPTANCE],
         },
       },

@@ -4,6 +4,7 @@ import type { Database } from '../src/db/database';
 import type { RelayParts } from '../src/relay';
 import { RelaySettings } from '../src/settings';
 import { createFakePushSender, type FakePushSender } from './fake-push-sender';
+import { createFakeVerifier } from './fake-receipts';
 
 export interface DevParts extends RelayParts {
   pushSender: FakePushSender;
@@ -18,5 +19,13 @@ export function createDevParts(db: Database, clock: Clock, log: Logger): DevPart
     GAZETTEER_REQUESTS_PER_MINUTE: 1_000_000,
     FAILED_LOOKUPS_PER_HOUR: 1000,
   });
-  return { db, clock, log, settings, pushSender: createFakePushSender(db, log) };
+  const store = createFakeVerifier(clock);
+  return {
+    db,
+    clock,
+    log,
+    settings,
+    verifiers: { app_store: store, google_play: store },
+    pushSender: createFakePushSender(db, log),
+  };
 }

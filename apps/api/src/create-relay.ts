@@ -9,6 +9,7 @@ import { createPointWriter } from './db/point-writer';
 import { deleteExpired } from './jobs/delete-expired';
 import { releaseHolds } from './jobs/release-holds';
 import { runJobs } from './jobs/run-jobs';
+import { PUSH_JOBS } from './jobs/send-pushes';
 import { refusalOf } from './refusal-of';
 import type { Api, Relay, RelayParts } from './relay';
 import { actRoutes } from './routes/acts';
@@ -16,15 +17,24 @@ import { circleRoutes } from './routes/circles';
 import { deviceRoutes } from './routes/devices';
 import { healthRoutes } from './routes/health';
 import { inviteRoutes } from './routes/invites';
+import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
+import { pushRoutes } from './routes/push';
 import { acceptSockets } from './ws/accept-sockets';
 import { createAnnouncer } from './ws/announcer';
 import { createRosterCache } from './ws/roster-cache';
 import { createSockets } from './ws/sockets';
 
 const OPEN_ROUTES = [healthRoutes, deviceRoutes];
-const DEVICE_ROUTES = [actRoutes, circleRoutes, inviteRoutes, memberRoutes];
-const JOBS = [releaseHolds, deleteExpired];
+const DEVICE_ROUTES = [
+  actRoutes,
+  circleRoutes,
+  inviteRoutes,
+  memberRoutes,
+  mediaRoutes,
+  pushRoutes,
+];
+const JOBS = [releaseHolds, deleteExpired, ...PUSH_JOBS];
 
 /** The whole server, not yet listening. */
 export async function createRelay(parts: RelayParts): Promise<Api> {

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@homeport/shared';
 import closeWithGrace from 'close-with-grace';
+import { createStoreVerifiers, LIVE_STORES } from './billing/store-verifiers';
 import { createRelay } from './create-relay';
 import { migrateDatabase, openDatabase } from './db/database';
 import { createLog } from './log';
@@ -23,6 +24,7 @@ const api = await createRelay({
   log,
   settings,
   clock: systemClock,
+  verifiers: createStoreVerifiers(settings, LIVE_STORES, { clock: systemClock, log }),
   pushSender: createGatewaySender(db, log, settings),
 });
 const address = await api.listen({ host: settings.HOST, port: settings.PORT });

@@ -4,6 +4,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import type { Quota } from './auth/quota';
+import type { Verifiers } from './billing/verifier';
 import type { Database } from './db/database';
 import type { PointWriter } from './db/point-writer';
 import type { PushSender } from './push/push-sender';
@@ -20,6 +21,7 @@ export interface RelayParts {
   settings: RelaySettings;
   /** Null when the operator has set no gateway. */
   pushSender: PushSender | null;
+  verifiers: Verifiers;
 }
 
 /** What routes, acts and jobs work with. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { StoreSettings } from './billing/store-settings';
 import { PushSettings } from './push/push-settings';
 
 const Count = z.coerce.number('must be a number').int('must be a whole number');
@@ -24,7 +25,7 @@ const Settings = RelaySettings.extend({
   PORT: Count.min(0, 'must be 0 to 65535').max(65_535, 'must be 0 to 65535').default(8080),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...PushSettings.shape,
-});
+}).and(StoreSettings);
 export type Settings = z.infer<typeof Settings>;
 
 export type SettingsVerdict = { settings: Settings } | { problems: string[] };

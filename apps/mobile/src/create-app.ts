@@ -1,3 +1,4 @@
+import { createLooks, type Looks } from './billing/circle-look';
 import { keepBirthdayReminders } from './circles/birthday-reminders';
 import { announceCircleChanges } from './circles/circle-notices';
 import { createCore, type Core } from './core/create-core';
@@ -8,7 +9,12 @@ import { createStatuses, type Statuses } from './location/statuses';
 import { createLock, type Lock } from './lock/lock';
 import { createPlaces, type Places } from './places/places';
 import type { Ports } from './ports';
+import { createFinding, type Finding } from './requests/finding';
+import { createRequests, type Requests } from './requests/requests';
+import { createSafety, type Safety } from './safety/safety';
 import { createPreferences, type Preferences } from './store/preferences';
+import { discardHalfRestore } from './transfer/belongings';
+import { createHandover, type Handover } from './transfer/handover';
 
 export interface Homeport extends Core {
   preferences: Preferences;
@@ -17,20 +23,45 @@ export interface Homeport extends Core {
   places: Places;
   driving: Driving;
   gazetteer: Gazetteer;
+  requests: Requests;
+  finding: Finding;
+  looks: Looks;
+  handover: Handover;
+  safety: Safety;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
 export async function createApp(ports: Ports): Promise<Homeport> {
   const core = await createCore(ports);
+  await discardHalfRestore(core);
+
   const preferences = createPreferences(core.stores);
   const statuses = createStatuses(core);
   const lock = createLock(core);
   const driving = createDriving(core);
   const gazetteer = createGazetteer(core);
   const places = createPlaces(core);
+  const requests = createRequests(core, places, gazetteer);
+  const finding = createFinding(core);
+  const looks = createLooks(core);
+  const handover = createHandover(core, lock);
+  const safety = createSafety(core, driving);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
 
   startCore(core);
-  return { ...core, preferences, statuses, lock, places, driving, gazetteer };
+  return {
+    ...core,
+    preferences,
+    statuses,
+    lock,
+    places,
+    driving,
+    gazetteer,
+    requests,
+    finding,
+    looks,
+    handover,
+    safety,
+  };
 }

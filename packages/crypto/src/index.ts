@@ -9,4 +9,5 @@ export * from './media-seal';
 export * from './node-style-primitives';
 export * from './primitives';
 export * from './registration';
+export * from './transfer-handshake';
 export * from './typed-code';

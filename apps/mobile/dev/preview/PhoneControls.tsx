@@ -1,6 +1,7 @@
 import { SPOTS } from '@homeport/api/dev/sample-town';
 import { repeat, type Cancel, type LatLon } from '@homeport/shared';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import { FindControls } from './FindControls';
 import type { PreviewPhone } from './preview-phone';
 import { travel } from './travel';
 import { Tray } from './Tray';
@@ -65,6 +66,7 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
           In the background
         </label>
       </div>
+      <FindControls phone={phone} />
       <Tray ports={ports} />
     </>
   );

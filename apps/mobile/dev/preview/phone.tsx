@@ -5,6 +5,7 @@ import { createApp } from '../../src/create-app';
 import { createStandIns } from '../stand-ins';
 import { STAND_IN_VIEWS } from '../stand-ins/views';
 import { createBrowserStorage } from './browser-storage';
+import { createFrameNetwork } from './frame-network';
 import { noblePrimitives } from './noble-primitives';
 
 const clock = createJumpingClock(Date.now());
@@ -13,6 +14,7 @@ const ports = createStandIns({
   clock,
   primitives: noblePrimitives,
   WebSocket,
+  localNetwork: createFrameNetwork(),
   openStorage: (area) => createBrowserStorage(`${window.name}/${area}/`),
   reportError: console.error,
 });

@@ -3,6 +3,7 @@ import { ChallengeReply, isRefusal, TokenReply } from '@homeport/shared';
 import type { AxiosRequestConfig } from 'axios';
 import type { Keyring } from '../circles/keyring';
 import type { Base } from '../core/base';
+import { OfflineError } from '../core/errors';
 import { createHttp, type Http } from './http';
 
 /** The server over HTTP. The caller parses each reply with its shared shape. */
@@ -18,7 +19,7 @@ export interface Api {
   discardToken(refused: string): void;
 }
 
-export function createApi({ ports, stores }: Base, keyring: Keyring): Api {
+export function createApi({ ports, stores, standby }: Base, keyring: Keyring): Api {
   const http = createHttp(ports.network);
   const session = stores.saved<{ token?: string }>('session', {});
   let registering: Promise<string> | undefined;
@@ -34,6 +35,7 @@ export function createApi({ ports, stores }: Base, keyring: Keyring): Api {
   }
 
   async function token(): Promise<string> {
+    if (standby.getState().isOn) throw new OfflineError();
     const known = session.getState().token;
     if (known) return known;
     // Each registration voids the token before it, so callers share one.

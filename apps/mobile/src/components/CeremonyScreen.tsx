@@ -32,7 +32,11 @@ export function CeremonyScreen(props: CeremonyScreenProps): ReactNode {
         <View style={[styles.bar, { marginTop: top }]}>
           {onBack && <IconButton glyph={ChevronLeft} label="Back" onPress={onBack} />}
         </View>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
           <Text role="heading" variant="headline">
             {title}
           </Text>

@@ -28,7 +28,11 @@ export function Screen({ children, footer, isFixed, ...bar }: ScreenProps): Reac
         {isFixed ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
             {children}
           </ScrollView>
         )}

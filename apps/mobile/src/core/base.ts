@@ -1,6 +1,7 @@
 import { randomId } from '@homeport/crypto';
 import type { Clock } from '@homeport/shared';
 import { createNanoEvents } from 'nanoevents';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Ports } from '../ports';
 import { createStores, type Stores } from '../store/stores';
 import { createDeadlines, type Deadlines } from './deadlines';
@@ -15,6 +16,8 @@ export interface Base {
   events: Events;
   tasks: Tasks;
   deadlines: Deadlines;
+  /** On while this identity may be moving to another phone. The app then leaves the server alone. */
+  standby: StoreApi<{ isOn: boolean }>;
   newId(): string;
 }
 
@@ -29,6 +32,7 @@ export function createBase(ports: Ports): Base {
     tasks,
     events: createNanoEvents<EventListeners>(),
     deadlines: createDeadlines(clock, stores, tasks),
+    standby: stores.saved('standby', { isOn: false }),
     newId: () => randomId(ports.primitives),
   };
 }

@@ -8,16 +8,19 @@ export function wake({ events, tasks }: Core): Promise<void> {
 
 /** Sets the app going, once every feature is listening. */
 export function startCore(core: Core): void {
-  const { ports, events, deadlines, circles, link } = core;
+  const { ports, events, deadlines, standby, circles, link } = core;
 
   function connectIfInACircle(): void {
-    if (circles.all().length > 0) link.open();
+    const isWanted = circles.all().length > 0 && !standby.getState().isOn;
+    ports.lifecycle.keepRunning(isWanted);
+    if (isWanted) link.open();
     else link.close();
   }
 
   circles.store.subscribe((state, before) => {
     if (state.circles.length !== before.circles.length) connectIfInACircle();
   });
+  standby.subscribe(connectIfInACircle);
   events.on('woke', deadlines.check);
   events.on('woke', connectIfInACircle);
 

@@ -33,10 +33,11 @@ function whenConnected({ app: { link } }) {
 /** Hands out the phones for one test. */
 export function createPhoneShelf(server) {
   const handedOut = [];
+  const nearby = new Set();
 
   /** Straight out of the box. */
   async function freshPhone() {
-    const fresh = await startTestPhone(server());
+    const fresh = await startTestPhone(server(), nearby);
     handedOut.push(fresh);
     return fresh;
   }
@@ -57,6 +58,7 @@ export function createPhoneShelf(server) {
   /** Gives the faults that the phones reported. */
   function killAll() {
     const phones = handedOut.splice(0);
+    nearby.clear();
     for (const used of phones) used.kill();
     return phones.flatMap((used) => used.errors);
   }

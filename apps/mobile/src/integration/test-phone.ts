@@ -2,6 +2,7 @@ import { primitives } from '@homeport/api/auth/primitives';
 import { DAY_MS, distanceM, SECOND_MS } from '@homeport/shared';
 import WebSocket from 'ws';
 import { createStandIns } from '../../dev/stand-ins';
+import { createLoopbackNetwork } from '../../dev/stand-ins/loopback-network';
 import { createMemoryStorage } from '../../dev/stand-ins/storage';
 import { membersOf } from '../circles/circle';
 import { selectedCircle } from '../circles/circle-list';
@@ -11,13 +12,14 @@ import { withKillSwitch } from './kill-switch';
 const CYCLING_MPS = 5;
 
 /** The real app, with real encryption, on a phone made of stand-ins. */
-export async function startTestPhone({ url, clock }) {
+export async function startTestPhone({ url, clock }, nearby = new Set()) {
   const errors = [];
   const ports = createStandIns({
     serverUrl: url,
     clock,
     primitives,
     WebSocket,
+    localNetwork: createLoopbackNetwork(nearby),
     openStorage: createMemoryStorage,
     reportError: (error) => errors.push(error),
   });

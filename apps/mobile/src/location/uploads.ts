@@ -2,14 +2,11 @@ import { isMyPhoneLost, type Circle } from '../circles/circle';
 import type { Connected } from '../core/create-core';
 import type { TrackingMode } from '../ports/locator';
 import { canLocate, type Access } from './access';
-import { uploadIntervalMs } from './cadence';
+import { isPointDue, uploadIntervalMs } from './cadence';
 import type { Fix } from './fix-filter';
 import { toPosition } from './point';
 import { pointFrom } from './point-from-fix';
 import type { Tracker } from './tracker';
-
-/** Fixes come a little early or late, and one that is nearly due should not wait a whole round. */
-const SLACK_MS = 500;
 
 interface LiveSpell {
   /** Every circle, unless one is named. */
@@ -64,7 +61,7 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
 
   function shareWhereDue(fix: Fix): void {
     for (const circle of circles.all()) {
-      const isDue = fix.ts - lastSharedTs(circle) >= intervalMs(circle) - SLACK_MS;
+      const isDue = isPointDue(fix.ts, lastSharedTs(circle), intervalMs(circle));
       if (isDue && consent.mayShare(circle.id, fix.ts)) share(circle, fix);
     }
     plan();

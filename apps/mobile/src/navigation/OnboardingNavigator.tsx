@@ -7,6 +7,7 @@ import { PermissionSteps } from '../screens/onboarding/PermissionSteps';
 import { ProfileStep } from '../screens/onboarding/ProfileStep';
 import { StartStep } from '../screens/onboarding/StartStep';
 import { WelcomeStep } from '../screens/onboarding/WelcomeStep';
+import { RestoreScreen } from '../screens/transfer/RestoreScreen';
 import { useNavigationTheme } from './use-navigation-theme';
 
 const Steps = createNativeStackNavigator<{
@@ -15,6 +16,7 @@ const Steps = createNativeStackNavigator<{
   Start: undefined;
   Create: undefined;
   Join: undefined;
+  Restore: undefined;
 }>();
 
 export function OnboardingNavigator({ hasCircle }: { hasCircle: boolean }): ReactNode {
@@ -25,7 +27,12 @@ export function OnboardingNavigator({ hasCircle }: { hasCircle: boolean }): Reac
     <NavigationContainer theme={theme}>
       <Steps.Navigator screenOptions={{ headerShown: false }}>
         <Steps.Screen name="Welcome">
-          {({ navigation }) => <WelcomeStep onNext={() => navigation.navigate('Profile')} />}
+          {({ navigation }) => (
+            <WelcomeStep
+              onNext={() => navigation.navigate('Profile')}
+              onRestore={() => navigation.navigate('Restore')}
+            />
+          )}
         </Steps.Screen>
         <Steps.Screen name="Profile">
           {({ navigation }) => (
@@ -38,6 +45,7 @@ export function OnboardingNavigator({ hasCircle }: { hasCircle: boolean }): Reac
               onBack={navigation.goBack}
               onCreate={() => navigation.navigate('Create')}
               onJoin={() => navigation.navigate('Join')}
+              onRestore={() => navigation.navigate('Restore')}
             />
           )}
         </Steps.Screen>
@@ -46,6 +54,9 @@ export function OnboardingNavigator({ hasCircle }: { hasCircle: boolean }): Reac
         </Steps.Screen>
         <Steps.Screen name="Join">
           {({ navigation }) => <JoinCircleScreen onBack={navigation.goBack} />}
+        </Steps.Screen>
+        <Steps.Screen name="Restore">
+          {({ navigation }) => <RestoreScreen onBack={navigation.goBack} />}
         </Steps.Screen>
       </Steps.Navigator>
     </NavigationContainer>

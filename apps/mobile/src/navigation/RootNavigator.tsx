@@ -4,6 +4,7 @@ import { selectedCircle } from '../circles/circle-list';
 import { useApp } from '../hooks/use-app';
 import { CircleContext } from '../hooks/use-circle';
 import { RemovedSheet } from '../screens/circles/RemovedSheet';
+import { HandoverGate } from '../screens/transfer/HandoverGate';
 import { CircleNavigator } from './CircleNavigator';
 import { LockGate } from './LockGate';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -17,12 +18,14 @@ export function RootNavigator(): ReactNode {
   return (
     <CircleContext value={circle}>
       <LockGate>
-        {circle && isSetUp ? (
-          <CircleNavigator />
-        ) : (
-          <OnboardingNavigator hasCircle={Boolean(circle)} />
-        )}
-        <RemovedSheet />
+        <HandoverGate>
+          {circle && isSetUp ? (
+            <CircleNavigator />
+          ) : (
+            <OnboardingNavigator hasCircle={Boolean(circle)} />
+          )}
+          <RemovedSheet />
+        </HandoverGate>
       </LockGate>
     </CircleContext>
   );

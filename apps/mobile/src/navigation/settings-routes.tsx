@@ -5,6 +5,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SharingStatusScreen } from '../screens/settings/SharingStatusScreen';
+import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { Stack } from './routes';
 import { useStackNavigation } from './use-navigation';
 
@@ -31,6 +32,9 @@ export const settingsRoutes: ReactNode = (
     </Stack.Screen>
     <Stack.Screen name="Privacy">
       {({ navigation }) => <PrivacyScreen onBack={navigation.goBack} />}
+    </Stack.Screen>
+    <Stack.Screen name="Transfer">
+      {({ navigation }) => <TransferScreen onBack={navigation.goBack} />}
     </Stack.Screen>
   </>
 );

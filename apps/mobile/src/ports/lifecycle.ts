@@ -6,4 +6,6 @@ export interface Lifecycle {
   onChange(listener: (visibility: Visibility) => void): void;
   /** Hears every `homeport://` link, the one that launched the app included. */
   onLink(listener: (url: string) => void): void;
+  /** On Android, keeps the socket and timers alive with no window, under a foreground service. */
+  keepRunning(isWanted: boolean): void;
 }

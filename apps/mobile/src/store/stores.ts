@@ -3,7 +3,7 @@ import { perKey } from '../core/per-key';
 import type { Storage } from '../ports/storage';
 
 /** Raise it, with a migration, when a release changes the shape of anything stored. */
-const STORAGE_FORMAT = 1;
+export const STORAGE_FORMAT = 1;
 
 export interface Stores {
   /** A store that is written whole on every change, so keep it small. */

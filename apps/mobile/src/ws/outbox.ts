@@ -1,4 +1,4 @@
-import { isRefusal, Refusal, type RecordType } from '@homeport/shared';
+import { HISTORY_TYPES, isRefusal, Refusal, type RecordType } from '@homeport/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Local } from '../core/create-core';
 import { isPassing } from '../core/errors';
@@ -51,13 +51,14 @@ export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }
     store.setState({ items: items().flatMap((other) => (other === item ? replacement : other)) });
   }
 
+  function isHeldByPause(item: OutboxItem): boolean {
+    const isHistory =
+      item.kind === 'points' || (item.kind === 'record' && HISTORY_TYPES.includes(item.type));
+    return isHistory && !consent.mayShare(item.circleId);
+  }
+
   function firstIn(lane: Lane): OutboxItem | undefined {
-    return items().find(
-      (item) =>
-        laneOf(item) === lane &&
-        !item.refusal &&
-        (item.kind !== 'points' || consent.mayShare(item.circleId)),
-    );
+    return items().find((item) => laneOf(item) === lane && !item.refusal && !isHeldByPause(item));
   }
 
   async function nextBatch(): Promise<OutboxItem | undefined> {

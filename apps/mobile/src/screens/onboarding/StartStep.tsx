@@ -9,9 +9,10 @@ interface StartStepProps {
   onBack(): void;
   onCreate(): void;
   onJoin(): void;
+  onRestore(): void;
 }
 
-export function StartStep({ onBack, onCreate, onJoin }: StartStepProps): ReactNode {
+export function StartStep({ onBack, onCreate, onJoin, onRestore }: StartStepProps): ReactNode {
   return (
     <CeremonyScreen
       title="Find your circle"
@@ -19,6 +20,7 @@ export function StartStep({ onBack, onCreate, onJoin }: StartStepProps): ReactNo
       onBack={onBack}
       footer={
         <>
+          <Button label="Restore from old phone" variant="quiet" onPress={onRestore} />
           <Button label="Join with invite" variant="outline" onPress={onJoin} />
           <Button label="Create circle" onPress={onCreate} />
         </>

@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Users from 'lucide-react-native/icons/users';
@@ -16,7 +17,8 @@ import { LockRow } from './LockRow';
 import { PauseRow } from './PauseRow';
 import { SharingStatusRow } from './SharingStatusRow';
 
-export type SettingsPage = 'Profile' | 'SharingStatus' | 'Members' | 'Appearance' | 'Privacy';
+export type SettingsPage =
+  'Profile' | 'SharingStatus' | 'Members' | 'Appearance' | 'Transfer' | 'Privacy';
 
 export function SettingsScreen({ onOpen }: { onOpen(page: SettingsPage): void }): ReactNode {
   const { profile } = useStore(useApp().identity.store);
@@ -43,6 +45,11 @@ export function SettingsScreen({ onOpen }: { onOpen(page: SettingsPage): void })
       <SectionLabel>This phone</SectionLabel>
       <LockRow />
       <Row glyph={SunMoon} title="Appearance" onPress={() => onOpen('Appearance')} />
+      <Row
+        glyph={ArrowRightLeft}
+        title="Transfer to new phone"
+        onPress={() => onOpen('Transfer')}
+      />
       <Row glyph={EyeOff} title="Privacy" onPress={() => onOpen('Privacy')} />
 
       <Inset>
