@@ -3,7 +3,10 @@ import { z } from 'zod';
 import type { Verifier } from '../src/billing/verifier';
 
 /** A fake receipt is this as JSON. It says what it likes, and only the fake verifier believes it. */
-export const FakePurchase = ReceiptVerdict.extend({ id: z.string() });
+export const FakePurchase = ReceiptVerdict.extend({
+  id: z.string(),
+  replacesId: z.string().optional(),
+});
 export type FakePurchase = z.infer<typeof FakePurchase>;
 
 export function periodMsOf(productId: string): number {
@@ -45,8 +48,9 @@ export function createFakeVerifier(clock: Clock): FakeVerifier {
       const stated = parseFrame(FakePurchase, token);
       if (!stated || verifier.mood === 'refusing') throw new Refusal('receipt_refused');
 
-      const { id, ...verdict } = asOf({ ...stated, ...verifier.news.get(stated.id) }, clock.now());
-      return { id, verdict };
+      const known = { ...stated, ...verifier.news.get(stated.id) };
+      const { id, replacesId, ...verdict } = asOf(known, clock.now());
+      return { id, replacesId, verdict };
     },
   };
   return verifier;
