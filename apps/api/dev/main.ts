@@ -3,6 +3,7 @@ import { createRelay } from '../src/create-relay';
 import { migrateDatabase, openDatabase } from '../src/db/database';
 import { createLog } from '../src/log';
 import { createDevParts } from './dev-parts';
+import { loadSampleTown } from './load-sample-town';
 import {
   createDatabaseIfMissing,
   developmentUrl,
@@ -21,6 +22,7 @@ try {
 const log = createLog('info');
 const db = openDatabase(url.href, log);
 await migrateDatabase(db, MIGRATIONS_FOLDER);
+await loadSampleTown(db);
 
 const parts = createDevParts(db, systemClock, log);
 const api = await createRelay(parts);

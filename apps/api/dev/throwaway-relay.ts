@@ -6,6 +6,7 @@ import type { Api } from '../src/relay';
 import type { RelaySettings } from '../src/settings';
 import { createDevParts, type DevParts } from './dev-parts';
 import { createJumpingClock, type JumpingClock } from './jumping-clock';
+import { loadSampleTown } from './load-sample-town';
 import {
   createDatabase,
   developmentUrl,
@@ -34,18 +35,21 @@ export interface ThrowawayRelay {
 interface Options {
   settings?: Partial<RelaySettings>;
   startTs?: number;
+  hasSampleTown?: boolean;
 }
 
 /** The real server on loopback, with a database of its own. */
 export async function startThrowawayRelay({
   settings,
   startTs = START_TS,
+  hasSampleTown,
 }: Options = {}): Promise<ThrowawayRelay> {
   const databaseUrl = await createThrowawayDatabase();
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => logLines.push(line) });
   const db = openDatabase(databaseUrl.href, log);
   await migrateDatabase(db, MIGRATIONS_FOLDER);
+  if (hasSampleTown) await loadSampleTown(db);
 
   const clock = createJumpingClock(startTs);
   const parts = createDevParts(db, clock, log);

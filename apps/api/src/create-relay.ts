@@ -15,6 +15,7 @@ import type { Api, Relay, RelayParts } from './relay';
 import { actRoutes } from './routes/acts';
 import { circleRoutes } from './routes/circles';
 import { deviceRoutes } from './routes/devices';
+import { gazetteerRoutes } from './routes/gazetteer';
 import { healthRoutes } from './routes/health';
 import { inviteRoutes } from './routes/invites';
 import { mediaRoutes } from './routes/media';
@@ -25,7 +26,7 @@ import { createAnnouncer } from './ws/announcer';
 import { createRosterCache } from './ws/roster-cache';
 import { createSockets } from './ws/sockets';
 
-const OPEN_ROUTES = [healthRoutes, deviceRoutes];
+const OPEN_ROUTES = [healthRoutes, deviceRoutes, gazetteerRoutes];
 const DEVICE_ROUTES = [
   actRoutes,
   circleRoutes,

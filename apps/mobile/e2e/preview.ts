@@ -26,7 +26,7 @@ export async function startPreview() {
   const config = { configFile, logLevel: 'error', build: { outDir } };
   await build(config);
 
-  const relay = await startThrowawayRelay({ startTs: Date.now() });
+  const relay = await startThrowawayRelay({ startTs: Date.now(), hasSampleTown: true });
   const proxy = { '/v1': { target: relay.url, ws: true } };
   const site = await preview({
     ...config,

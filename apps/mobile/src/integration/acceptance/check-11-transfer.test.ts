@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { setUp } from '../../../dev/set-up';
 import { restore } from '../../transfer/restore';
-import { SCHOOL, syncAll } from '../family';
+import { HOME, SCHOOL, syncAll } from '../family';
 import { createWorld, near } from '../harness';
 
 const world = createWorld();
@@ -88,7 +88,9 @@ describe('check 11: circles move to a new phone', () => {
     const { fresh, ben } = phones;
     const { myId, id } = phones.old.circle;
     await transfer(phones);
+    fresh.ports.locator.reading = HOME;
     await setUp(fresh.app, fresh.app.identity.card().profile);
+    await fresh.app.tracker.locate();
 
     await fresh.moveTo(SCHOOL);
 
