@@ -20,3 +20,26 @@ export function headingOfRotation({ qz, qw }: { qz: number; qw: number }): numbe
   const anticlockwiseDeg = (2 * Math.atan2(qz, qw) * 180) / Math.PI;
   return (360 - anticlockwiseDeg) % 360;
 }
+
+const COMPASS_POINTS = [
+  'north',
+  'northeast',
+  'east',
+  'southeast',
+  'south',
+  'southwest',
+  'west',
+  'northwest',
+];
+
+export function compassPointOf(bearingDeg: number): string | undefined {
+  return COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
+}
+
+/** An angle from straight ahead, in words. */
+export function sideOf(angleDeg: number): string {
+  const turnDeg = shortestTurnDeg(0, angleDeg);
+  if (Math.abs(turnDeg) <= 30) return 'Ahead';
+  if (Math.abs(turnDeg) >= 135) return 'Behind you';
+  return turnDeg > 0 ? 'To your right' : 'To your left';
+}

@@ -6,7 +6,7 @@ import { formatMoment } from '../words/format';
 import type { CheckIns } from './check-ins';
 import { isActive, isAsk, owesAnswer, takesPart, type Request } from './request';
 import type { RequestLog } from './request-log';
-import { requestTitle, spotName } from './request-words';
+import { requestTitle, whereLine } from './request-words';
 
 const NEWS_FOR_MS = HOUR_MS;
 const CHECK_IN_ACTION = { id: 'check-in', title: 'Check in' };
@@ -21,13 +21,11 @@ export function announceRequests(core: Core, log: RequestLog, checkIns: CheckIns
 
   function show(circleId: string, request: Request, extras?: Partial<Notice>): void {
     const now = clock.now();
-    const isHeadedThere = request.kind !== 'pickup' && request.state !== 'arrived';
-    const where = `${isHeadedThere ? 'Destination: ' : ''}${spotName(request.spot)}`;
     notices.show({
       id: noticeIdOf(request),
       channel: 'requests',
       title: requestTitle(request, circles.get(circleId), now),
-      body: `${where} · ${formatMoment(request.updatedTs, now)}`,
+      body: `${whereLine(request)} · ${formatMoment(request.updatedTs, now)}`,
       destination: { screen: 'Request', circleId, id: request.id },
       ...extras,
     });

@@ -31,12 +31,20 @@ export function spotName(spot: Spot | undefined): string {
   return spot.name ?? 'A spot on the map';
 }
 
+export function whereLine({ kind, state, spot }: Request): string {
+  const isHeadedThere = kind !== 'pickup' && state !== 'arrived';
+  return isHeadedThere ? `Destination: ${spotName(spot)}` : spotName(spot);
+}
+
 /** One line that says how a request stands, for its card and its notification. */
 export function requestTitle(request: Request, circle: Circle, now: number): string {
   const owner = someone(circle, request.fromId);
   const state = stateAt(request, now);
   switch (request.kind) {
     case 'pickup':
+      if (state === 'open' && request.updatedTs > request.openedTs) {
+        return `${owner.whose} driver can't come`;
+      }
       return pickupTitle(state, owner, someone(circle, request.driverId));
     case 'onmyway':
       return endedTitle(state, owner, 'trip') ?? `${owner.is} on the way`;
@@ -62,4 +70,18 @@ function endedTitle(state: RequestState, owner: Someone, noun: string): string |
   if (state === 'arrived') return `${owner.subject} arrived`;
   if (state === 'cancelled') return `${owner.whose} ${noun} was canceled`;
   return state === 'expired' ? `${owner.whose} ${noun} timed out` : undefined;
+}
+
+const DEEDS: Record<RequestKind, string> = {
+  pickup: 'asked to be picked up',
+  onmyway: 'shared a trip',
+  walk: 'shared a walk',
+  checkin: 'asked for a check-in',
+  checkin_all: 'asked everyone to check in',
+  checked_in: 'checked in',
+};
+
+/** For a request so old that the phone has let go of its details. */
+export function forgottenTitle(kind: RequestKind, fromId: string, circle: Circle): string {
+  return `${someone(circle, fromId).subject} ${DEEDS[kind]}`;
 }

@@ -57,3 +57,24 @@ export function takesPart({ fromId, driverId }: Request, memberId: string): bool
 export function owesAnswer({ askedIds, answers }: Request, memberId: string): boolean {
   return askedIds.includes(memberId) && !answers[memberId];
 }
+
+/** For the map. An ask between two other people is none of this member's business there. */
+export function mostPressingFirst(active: Request[], myId: string): Request[] {
+  function urgency(request: Request): number {
+    if (request.kind === 'pickup' && !request.driverId) return 5;
+    if (owesAnswer(request, myId)) return 4;
+    if (isJourney(request)) return takesPart(request, myId) ? 3 : 2;
+    return request.fromId === myId ? 1 : 0;
+  }
+  return active.filter((request) => urgency(request) > 0).sort((a, b) => urgency(b) - urgency(a));
+}
+
+export type Move = 'checkIn' | 'acceptPickup' | 'setOff' | 'arrive';
+
+/** What a member can do to take an active request forward. */
+export function nextMove(request: Request, memberId: string): Move | undefined {
+  if (isAsk(request)) return owesAnswer(request, memberId) ? 'checkIn' : undefined;
+  if (request.state === 'open') return memberId === request.fromId ? undefined : 'acceptPickup';
+  if (request.state === 'accepted' && memberId === request.driverId) return 'setOff';
+  return takesPart(request, memberId) ? 'arrive' : undefined;
+}

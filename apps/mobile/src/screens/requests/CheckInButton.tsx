@@ -1,0 +1,60 @@
+import { SECOND_MS } from '@homeport/shared';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, type ButtonVariant } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useAction } from '../../hooks/use-action';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { useApp } from '../../hooks/use-app';
+import { useCircle } from '../../hooks/use-circle';
+import { useIsUnsent } from './use-requests';
+
+const CONFIRM_FOR_MS = 5 * SECOND_MS;
+
+interface CheckInButtonProps {
+  variant?: ButtonVariant;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Checks in with one tap. Its label then says whether the circle has been told. */
+export function CheckInButton({ variant, style }: CheckInButtonProps): ReactNode {
+  const { requests, clock, link } = useApp();
+  const circleId = useCircle().id;
+  const [checkInId, setCheckInId] = useState<string>();
+  const [isErrorRead, setErrorRead] = useState(false);
+  const isUnsent = useIsUnsent(checkInId);
+  const isOffline = useStore(link.store, ({ status }) => status === 'offline');
+  const checkIn = useAction(async () => {
+    setErrorRead(false);
+    setCheckInId(await requests.checkIn(circleId));
+  });
+
+  const unsentLabel = isOffline ? 'Not sent yet' : 'Sending…';
+  const outcome = checkInId && (isUnsent ? unsentLabel : 'Checked in');
+  useAnnouncement(outcome);
+  useEffect(() => {
+    if (!checkInId || isUnsent) return undefined;
+    return clock.after(CONFIRM_FOR_MS, () => setCheckInId(undefined));
+  }, [checkInId, isUnsent, clock]);
+
+  return (
+    <>
+      <Button
+        label={outcome ?? 'Check in'}
+        variant={outcome ? 'outline' : variant}
+        isBusy={checkIn.isBusy}
+        style={style}
+        onPress={checkIn.run}
+      />
+      {checkIn.error !== undefined && !isErrorRead && (
+        <Sheet
+          title="You haven't checked in"
+          lead={checkIn.error}
+          onClose={() => setErrorRead(true)}
+          footer={<Button label="OK" onPress={() => setErrorRead(true)} />}
+        />
+      )}
+    </>
+  );
+}
