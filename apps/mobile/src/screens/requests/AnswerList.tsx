@@ -21,14 +21,13 @@ export function AnswerList({ ask }: { ask: Request }): ReactNode {
 function AnswerRow({ member, answer }: { member: Member; answer?: Answer }): ReactNode {
   const { state } = useSharingState(member);
   const now = useNow();
+  const badge = state !== 'active' && <SharingBadge state={state} />;
   return (
     <Row
       title={member.isMe ? `${member.name} (you)` : member.name}
       detail={answer ? `${spotName(answer.spot)} · ${formatMoment(answer.ts, now)}` : 'No answer'}
       leading={<Avatar person={member} isGrey={!answer} />}
-      trailing={
-        answer ? <Icon glyph={CircleCheck} tone="action" /> : <SharingBadge state={state} />
-      }
+      trailing={answer ? <Icon glyph={CircleCheck} tone="action" /> : badge}
     />
   );
 }
