@@ -4,7 +4,7 @@ import { HOME, syncAll } from './family';
 import { createWorld, near } from './harness';
 import { requestOn, trayTitles } from './requests-on';
 
-const world = createWorld();
+const world = createWorld({ hasSampleTown: true });
 
 function saveHome(phone) {
   const settings = { radiusM: 100, note: '', alertArrive: false, alertLeave: false };
@@ -43,7 +43,7 @@ describe('checking in', () => {
 
     const id = await ada.app.requests.checkIn(ada.circle.id);
 
-    await expect.poll(() => requestOn(ben, id)?.spot.name).toMatch(/Mill Lane|Maple Avenue/);
+    await expect.poll(() => requestOn(ben, id)?.spot.name).toBe('91 Maple Avenue');
   });
 
   it('is felt as a haptic', async () => {

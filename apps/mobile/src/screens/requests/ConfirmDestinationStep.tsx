@@ -1,4 +1,5 @@
 import type { LatLon } from '@homeport/shared';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -31,6 +32,14 @@ interface ConfirmDestinationStepProps {
   onStarted(requestId: string): void;
 }
 
+/** Has Android's back button and iOS's swipe go back one step, and not out of the screen. */
+function useSystemBack(onBack: () => void): void {
+  const navigation = useNavigation();
+  usePreventRemove(true, ({ data: { action } }) =>
+    action.type === 'GO_BACK' || action.type === 'POP' ? onBack() : navigation.dispatch(action),
+  );
+}
+
 /** Shows the destination on a map, where a tap sets or moves it. */
 export function ConfirmDestinationStep(props: ConfirmDestinationStepProps): ReactNode {
   const { kind, chosen, onBack, onStarted } = props;
@@ -45,6 +54,7 @@ export function ConfirmDestinationStep(props: ConfirmDestinationStepProps): Reac
   const label = useLabel(tapped);
   const spot = tapped ? { ...tapped, name: label } : chosen;
   const start = useAction(() => spot && onStarted(requests.headTo(circle.id, kind, spot)));
+  useSystemBack(onBack);
 
   return (
     <Screen
