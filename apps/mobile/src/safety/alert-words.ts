@@ -18,9 +18,13 @@ export const DELIVERY_WORDS: Record<Delivery, string> = {
   failed: 'Not sent. Something went wrong.',
 };
 
+export function myAlertHeadline({ kind }: Alert): string {
+  return kind === 'sos' ? 'Your SOS is on' : 'Your crash alert is on';
+}
+
 export function alertHeadline(alert: Alert, circle: Circle): string {
   if (alert.end) return endHeadline(alert, alert.end, circle);
-  if (alert.isMine) return alert.kind === 'sos' ? 'Your SOS is on' : 'Your crash alert is on';
+  if (alert.isMine) return myAlertHeadline(alert);
 
   const name = nameOf(circle, alert.memberId);
   switch (alert.kind) {
@@ -68,8 +72,7 @@ export function alertStory(alert: Alert, now: number): string {
   }
 }
 
-export function locationLine(location: AlertLocation | undefined, now: number): string {
-  if (!location) return 'Location unknown';
+export function locationLine(location: AlertLocation, now: number): string {
   const age =
     now - location.ts < MINUTE_MS
       ? 'Located just now'

@@ -40,3 +40,7 @@ export function emergencyNumbersOf(countryCode: string | undefined): EmergencyNu
   const needsFallback = territory.isUnsure && lines.every((line) => line.number !== DEFAULT_NUMBER);
   return { territory: territory.name, lines: needsFallback ? [...lines, fallback] : lines };
 }
+
+export function callLabel({ number, reaches }: EmergencyLine): string {
+  return reaches === 'all' ? `Call ${number}` : `Call ${reaches} ${number}`;
+}

@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { CeremonyScreen } from '../../components/CeremonyScreen';
+import { ErrorText } from '../../components/ErrorText';
+import { Text } from '../../components/Text';
+import { UserError } from '../../core/errors';
+import { useAction } from '../../hooks/use-action';
+import { useApp } from '../../hooks/use-app';
+import { useNow } from '../../hooks/use-now';
+import { canLocate } from '../../location/access';
+import { deliveryOf, isOpen, type Alert, type Delivery } from '../../safety/alert';
+import { alertHeadline, alertStory, myAlertHeadline } from '../../safety/alert-words';
+import { respondersTo, tallyOf } from '../../safety/responders';
+import { DISCLAIMER } from '../../words/disclaimer';
+import { DeliveryStatus } from './DeliveryStatus';
+import { EmergencyCallButtons } from './EmergencyCallButtons';
+import { ResponderLines } from './ResponderLines';
+import { useAlerts } from './use-alerts';
+
+interface StepProps {
+  alert: Alert;
+  /** The alert in each circle that it went to. */
+  copies: Alert[];
+  delivery: Delivery;
+  isLocked: boolean;
+  onClose(): void;
+}
+
+/** An alert as its sender sees it. While the app is locked it names no one. */
+export function MyAlertScreen(props: { alertId: string; onClose(): void }): ReactNode {
+  const { outbox, lock } = useApp();
+  const copies = useAlerts().filter(({ id, isMine }) => id === props.alertId && isMine);
+  const delivery = useStore(outbox.store, ({ items }) => deliveryOf(copies, items));
+  const isLocked = useStore(lock.store, (state) => state.isLocked || state.isVeiled);
+
+  const alert = copies.find(isOpen) ?? copies[0];
+  if (!alert) return <CeremonyScreen title="This alert has ended" onBack={props.onClose} />;
+  const step = { alert, copies, delivery, isLocked, onClose: props.onClose };
+  return isOpen(alert) ? <OpenStep {...step} /> : <EndedStep {...step} />;
+}
+
+function OpenStep({ alert, copies, delivery, isLocked, onClose }: StepProps): ReactNode {
+  const { circles, access, lock, safety } = useApp();
+  const responders = respondersTo(copies, useStore(circles.store).circles);
+  const hasLeft = copies.some(({ sentTs }) => sentTs !== undefined);
+
+  const markSafe = useAction(async () => {
+    // Anyone may call for help from a locked phone, but only its owner may call it off.
+    if (isLocked && !(await lock.confirmOwner('End your alert'))) {
+      throw new UserError('Unlock to end your alert.');
+    }
+    safety.alerts.markSafe();
+  });
+
+  return (
+    <CeremonyScreen
+      isEmergency
+      title={myAlertHeadline(alert)}
+      lead={
+        canLocate(useStore(access.store).grants)
+          ? "You share your live location until you say you're safe."
+          : "Homeport can't use your location, so tell your circle where you are."
+      }
+      onBack={onClose}
+      footer={
+        <>
+          <ErrorText message={markSafe.error} />
+          <Button label="I'm safe" variant="outline" onPress={markSafe.run} />
+          <EmergencyCallButtons variant="filled" />
+        </>
+      }
+    >
+      <DeliveryStatus delivery={delivery} detail={hasLeft ? tallyOf(responders) : undefined}>
+        {delivery === 'failed' && <RetryButton alertId={alert.id} />}
+        {hasLeft && !isLocked && <ResponderLines responders={responders} />}
+      </DeliveryStatus>
+      <Text variant="detail" tone="secondary">
+        {DISCLAIMER}
+      </Text>
+    </CeremonyScreen>
+  );
+}
+
+function EndedStep({ alert, delivery, isLocked, onClose }: StepProps): ReactNode {
+  const circle = useApp().circles.find(alert.circleId);
+  return (
+    <CeremonyScreen
+      title={circle && !isLocked ? alertHeadline(alert, circle) : 'Your alert has ended'}
+      lead={alertStory(alert, useNow())}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
+      {alert.end?.outcome !== 'closed' && (
+        <DeliveryStatus
+          delivery={delivery}
+          detail={
+            delivery === 'sent'
+              ? 'The alert has ended for your circle too.'
+              : 'Your circle may still see the alert.'
+          }
+        >
+          {delivery === 'failed' && <RetryButton alertId={alert.id} />}
+        </DeliveryStatus>
+      )}
+    </CeremonyScreen>
+  );
+}
+
+function RetryButton({ alertId }: { alertId: string }): ReactNode {
+  const { alerts } = useApp().safety;
+  return <Button label="Try again" variant="outline" onPress={() => alerts.retry(alertId)} />;
+}
