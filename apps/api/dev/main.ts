@@ -10,6 +10,7 @@ import {
   explainNoDatabase,
   MIGRATIONS_FOLDER,
 } from './local-postgres';
+import { withSandboxStores } from './sandbox-stores';
 
 const url = developmentUrl();
 try {
@@ -25,7 +26,7 @@ await migrateDatabase(db, MIGRATIONS_FOLDER);
 await loadSampleTown(db);
 
 const parts = createDevParts(db, systemClock, log);
-const api = await createRelay(parts);
+const api = await createRelay(withSandboxStores(parts, process.env));
 parts.pushSender.addReplayRoute(api);
 const port = Number(process.env.PORT ?? 8080);
 await api.listen({ host: process.env.HOST ?? '127.0.0.1', port });

@@ -7,12 +7,14 @@ import { createQuota } from './auth/quota';
 import { requireToken } from './auth/require-token';
 import { createPointWriter } from './db/point-writer';
 import { deleteExpired } from './jobs/delete-expired';
+import { recheckReceipts } from './jobs/recheck-receipts';
 import { releaseHolds } from './jobs/release-holds';
 import { runJobs } from './jobs/run-jobs';
 import { PUSH_JOBS } from './jobs/send-pushes';
 import { refusalOf } from './refusal-of';
 import type { Api, Relay, RelayParts } from './relay';
 import { actRoutes } from './routes/acts';
+import { billingRoutes } from './routes/billing';
 import { circleRoutes } from './routes/circles';
 import { deviceRoutes } from './routes/devices';
 import { gazetteerRoutes } from './routes/gazetteer';
@@ -33,9 +35,10 @@ const DEVICE_ROUTES = [
   inviteRoutes,
   memberRoutes,
   mediaRoutes,
+  billingRoutes,
   pushRoutes,
 ];
-const JOBS = [releaseHolds, deleteExpired, ...PUSH_JOBS];
+const JOBS = [releaseHolds, deleteExpired, recheckReceipts, ...PUSH_JOBS];
 
 /** The whole server, not yet listening. */
 export async function createRelay(parts: RelayParts): Promise<Api> {

@@ -1,4 +1,5 @@
 import { createLooks, type Looks } from './billing/circle-look';
+import { createSubscriptions, type Subscriptions } from './billing/subscriptions';
 import { keepBirthdayReminders } from './circles/birthday-reminders';
 import { announceCircleChanges } from './circles/circle-notices';
 import { createCore, type Core } from './core/create-core';
@@ -28,6 +29,7 @@ export interface Homeport extends Core {
   looks: Looks;
   handover: Handover;
   safety: Safety;
+  subscriptions: Subscriptions;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
@@ -46,6 +48,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const looks = createLooks(core);
   const handover = createHandover(core, lock);
   const safety = createSafety(core, driving);
+  const subscriptions = createSubscriptions(core);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
 
@@ -63,5 +66,6 @@ export async function createApp(ports: Ports): Promise<Homeport> {
     looks,
     handover,
     safety,
+    subscriptions,
   };
 }

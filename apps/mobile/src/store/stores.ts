@@ -51,7 +51,8 @@ export function createStores(storage: Storage): Stores {
 
   function reloadUnder(prefix: string): void {
     for (const key of reloaders.keys()) if (key.startsWith(prefix)) outdated.add(key);
-    for (const key of outdated) {
+    // Newest first. The list of circles is among the oldest, and sets everything else going.
+    for (const key of [...outdated].reverse()) {
       reloaders.get(key)?.();
       outdated.delete(key);
     }
