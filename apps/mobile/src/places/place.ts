@@ -2,6 +2,7 @@ import { distanceM, Id, LatLon } from '@homeport/shared';
 import { z } from 'zod';
 import { Name } from '../circles/profile';
 import { recordKind } from '../ws/record-kind';
+import type { PlaceEvent } from './place-records';
 
 export const MIN_RADIUS_M = 50;
 export const MAX_RADIUS_M = 500;
@@ -42,9 +43,16 @@ export function withEdit(places: Place[], { change, place }: PlaceEdit): Place[]
   return [...others, place].sort((a, b) => a.name.localeCompare(b.name));
 }
 
+export function nearestFirst(places: Place[], at: LatLon): Place[] {
+  return [...places].sort((a, b) => distanceM(a, at) - distanceM(b, at));
+}
+
 /** Where places overlap, the one whose centre is nearest. */
 export function nearestAround(places: Place[], at: LatLon): Place | undefined {
-  return places
-    .filter((place) => distanceM(place, at) <= place.radiusM)
-    .sort((a, b) => distanceM(a, at) - distanceM(b, at))[0];
+  const around = places.filter((place) => distanceM(place, at) <= place.radiusM);
+  return nearestFirst(around, at)[0];
+}
+
+export function isAnnounced(place: Place, { type, wasSeen }: PlaceEvent): boolean {
+  return wasSeen && (type === 'arrive' ? place.alertArrive : place.alertLeave);
 }

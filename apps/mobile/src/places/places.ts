@@ -48,7 +48,7 @@ export function createPlaces({ stores, circles, records, outbox }: Core): Places
   function send(circleId: string, edit: PlaceEdit): void {
     const effect = edit.change === 'removed' ? 'close' : 'set';
     const subject = { id: edit.place.id, effect } as const;
-    const recordId = records.send(PLACE_RECORD, { circleId, body: edit, subject });
+    const recordId = records.send(PLACE_RECORD, { circleId, body: edit, subject, push: 'normal' });
     const { agreed, pending } = storeOf(circleId).getState();
     update(circleId, agreed, [...pending, { ...edit, recordId }]);
   }
