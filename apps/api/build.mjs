@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/import-main.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',
@@ -15,3 +15,4 @@ await build({
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@homeport/')),
 });
 cpSync('../../infra/migrations', 'dist/migrations', { recursive: true });
+cpSync('data', 'dist/data', { recursive: true });

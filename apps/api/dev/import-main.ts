@@ -1,0 +1,15 @@
+import { runImporter } from '../src/gazetteer/import/run-importer';
+import {
+  createDatabaseIfMissing,
+  developmentUrl,
+  explainNoDatabase,
+  MIGRATIONS_FOLDER,
+} from './local-postgres';
+
+// The importer, run from source. It uses DATABASE_URL, or else the database of `npm run dev`.
+const url = developmentUrl();
+await createDatabaseIfMissing(url).catch((error: unknown) => {
+  console.error(explainNoDatabase(url, error));
+  process.exit(1);
+});
+await runImporter(url.href, MIGRATIONS_FOLDER);
