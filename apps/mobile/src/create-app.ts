@@ -6,9 +6,13 @@ import { createCore, type Core } from './core/create-core';
 import { startCore } from './core/start-core';
 import { createDriving, type Driving } from './driving/driving';
 import { createGazetteer, type Gazetteer } from './gazetteer/gazetteer';
+import { createRetention, type Retention } from './location/retention';
 import { createStatuses, type Statuses } from './location/statuses';
 import { createLock, type Lock } from './lock/lock';
+import { startPlaceAlerts } from './places/place-alerts';
 import { createPlaces, type Places } from './places/places';
+import { createTimeline, type Timeline } from './places/timeline';
+import { createVisits, type Visits } from './places/visits';
 import type { Ports } from './ports';
 import { createFinding, type Finding } from './requests/finding';
 import { createRequests, type Requests } from './requests/requests';
@@ -30,6 +34,9 @@ export interface Homeport extends Core {
   handover: Handover;
   safety: Safety;
   subscriptions: Subscriptions;
+  retention: Retention;
+  visits: Visits;
+  timeline: Timeline;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
@@ -39,6 +46,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
 
   const preferences = createPreferences(core.stores);
   const statuses = createStatuses(core);
+  const retention = createRetention(core);
   const lock = createLock(core);
   const driving = createDriving(core);
   const gazetteer = createGazetteer(core);
@@ -49,8 +57,11 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const handover = createHandover(core, lock);
   const safety = createSafety(core, driving);
   const subscriptions = createSubscriptions(core);
+  const visits = createVisits(core, places, retention);
+  const timeline = createTimeline(core);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
+  startPlaceAlerts(core, { places, visits, retention });
 
   startCore(core);
   return {
@@ -67,5 +78,8 @@ export async function createApp(ports: Ports): Promise<Homeport> {
     handover,
     safety,
     subscriptions,
+    retention,
+    visits,
+    timeline,
   };
 }

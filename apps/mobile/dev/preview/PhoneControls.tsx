@@ -1,8 +1,10 @@
 import { SPOTS } from '@homeport/api/dev/sample-town';
 import { repeat, type Cancel, type LatLon } from '@homeport/shared';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import { BillingControls } from './BillingControls';
 import { FindControls } from './FindControls';
 import type { PreviewPhone } from './preview-phone';
+import { SafetyControls } from './SafetyControls';
 import { travel } from './travel';
 import { Tray } from './Tray';
 
@@ -67,6 +69,8 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
         </label>
       </div>
       <FindControls phone={phone} />
+      <SafetyControls phone={phone} />
+      <BillingControls phone={phone} />
       <Tray ports={ports} />
     </>
   );

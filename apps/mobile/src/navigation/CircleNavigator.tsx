@@ -1,7 +1,10 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { billingRoutes } from './billing-routes';
 import { circleRoutes } from './circle-routes';
+import { requestRoutes } from './request-routes';
 import { Stack, type Routes } from './routes';
+import { safetyRoutes } from './safety-routes';
 import { settingsRoutes } from './settings-routes';
 import { Tabs } from './Tabs';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -22,6 +25,9 @@ export function CircleNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         {circleRoutes}
         {settingsRoutes}
+        {requestRoutes}
+        {safetyRoutes}
+        {billingRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

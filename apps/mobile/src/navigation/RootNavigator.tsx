@@ -6,6 +6,7 @@ import { CircleContext } from '../hooks/use-circle';
 import { RemovedSheet } from '../screens/circles/RemovedSheet';
 import { HandoverGate } from '../screens/transfer/HandoverGate';
 import { CircleNavigator } from './CircleNavigator';
+import { CrashGate } from './CrashGate';
 import { LockGate } from './LockGate';
 import { OnboardingNavigator } from './OnboardingNavigator';
 
@@ -17,16 +18,18 @@ export function RootNavigator(): ReactNode {
 
   return (
     <CircleContext value={circle}>
-      <LockGate>
-        <HandoverGate>
-          {circle && isSetUp ? (
-            <CircleNavigator />
-          ) : (
-            <OnboardingNavigator hasCircle={Boolean(circle)} />
-          )}
-          <RemovedSheet />
-        </HandoverGate>
-      </LockGate>
+      <CrashGate>
+        <LockGate>
+          <HandoverGate>
+            {circle && isSetUp ? (
+              <CircleNavigator />
+            ) : (
+              <OnboardingNavigator hasCircle={Boolean(circle)} />
+            )}
+            <RemovedSheet />
+          </HandoverGate>
+        </LockGate>
+      </CrashGate>
     </CircleContext>
   );
 }

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import MapGlyph from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../components/Icon';
@@ -11,6 +12,7 @@ import { usePalette } from '../theme/palette-context';
 import { SPACE, TYPE } from '../theme/tokens';
 import { MapRoute } from './circle-routes';
 import type { TabRoutes } from './routes';
+import { SafetyRoute } from './safety-routes';
 import { SettingsRoute } from './settings-routes';
 
 const BAR_HEIGHT = 60;
@@ -36,6 +38,7 @@ export function Tabs(): ReactNode {
       }}
     >
       <Tab.Screen name="Map" component={MapRoute} options={withIcon(MapGlyph)} />
+      <Tab.Screen name="Safety" component={SafetyRoute} options={withIcon(Shield)} />
       <Tab.Screen name="Settings" component={SettingsRoute} options={withIcon(Settings)} />
     </Tab.Navigator>
   );

@@ -17,6 +17,10 @@ export function MapRoute(): ReactNode {
       onInvite={() => navigate('Invite')}
       onNewCircle={() => navigate('NewCircle')}
       onJoinCircle={() => navigate('JoinCircle')}
+      onRequest={(id) => navigate('Request', { id })}
+      onHeadTo={(kind) => navigate('ChooseDestination', { kind })}
+      onPickMeUp={() => navigate('PickMeUp')}
+      onSos={() => navigate('Sos')}
     />
   );
 }
@@ -27,6 +31,9 @@ function MemberRoute({ navigation, route }: RouteProps<'Member'>): ReactNode {
       memberId={route.params.id}
       onBack={navigation.goBack}
       onEditProfile={() => navigation.navigate('Profile')}
+      onFind={() => navigation.navigate('Find', route.params)}
+      onHelpNear={() => navigation.navigate('HelpNear', route.params)}
+      onRequest={(id) => navigation.navigate('Request', { id })}
     />
   );
 }

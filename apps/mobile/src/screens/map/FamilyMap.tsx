@@ -16,10 +16,12 @@ const INVITE_PROMPT_HEIGHT = 150;
 interface FamilyMapProps {
   onMember(memberId: string): void;
   onInvite(): void;
+  /** Another button to float over the map. */
+  menu: ReactNode;
 }
 
 /** The pins, with the list of members over them. */
-export function FamilyMap({ onMember, onInvite }: FamilyMapProps): ReactNode {
+export function FamilyMap({ onMember, onInvite, menu }: FamilyMapProps): ReactNode {
   const members = useMembers();
   const { frame, fitEveryone } = useFamilyFrame();
   const [height, setHeight] = useState(0);
@@ -39,8 +41,9 @@ export function FamilyMap({ onMember, onInvite }: FamilyMapProps): ReactNode {
           <FannedPin key={member.id} member={member} onPress={() => onMember(member.id)} />
         ))}
       </CircleMap>
-      <View style={styles.fit}>
+      <View style={styles.buttons}>
         <IconButton glyph={Scan} label="Show everyone" isFloating onPress={fitEveryone} />
+        {!isAlone && menu}
       </View>
       <DragSheet
         restingHeight={restingHeight}
@@ -57,5 +60,5 @@ export function FamilyMap({ onMember, onInvite }: FamilyMapProps): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
-  fit: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  buttons: { position: 'absolute', gap: SPACE.sm, top: SPACE.sm, right: SPACE.sm },
 });

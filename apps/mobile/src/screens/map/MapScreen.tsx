@@ -4,8 +4,12 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useCircle } from '../../hooks/use-circle';
 import { CircleSwitcherSheet } from '../circles/CircleSwitcherSheet';
+import { LiveRequests } from '../requests/LiveRequests';
+import { RequestMenu } from '../requests/RequestMenu';
+import { AlertBanners } from '../safety/AlertBanners';
 import { FamilyMap } from './FamilyMap';
 import { PermissionBanner } from './PermissionBanner';
+import { QuickActions } from './QuickActions';
 import { SharingBanners } from './SharingBanners';
 import { UnsentBanner } from './UnsentBanner';
 import { useMapStatus } from './use-map-status';
@@ -15,6 +19,10 @@ interface MapScreenProps {
   onInvite(): void;
   onNewCircle(): void;
   onJoinCircle(): void;
+  onRequest(requestId: string): void;
+  onHeadTo(kind: 'onmyway' | 'walk'): void;
+  onPickMeUp(): void;
+  onSos(): void;
 }
 
 export function MapScreen(props: MapScreenProps): ReactNode {
@@ -28,10 +36,17 @@ export function MapScreen(props: MapScreenProps): ReactNode {
       titleMenu={{ label: 'Switch circle', onPress: () => setSwitching(true) }}
       trailing={<IconButton glyph={UserPlus} label="Invite someone" onPress={props.onInvite} />}
     >
+      <AlertBanners />
       <SharingBanners />
       <PermissionBanner />
       <UnsentBanner />
-      <FamilyMap onMember={props.onMember} onInvite={props.onInvite} />
+      <LiveRequests onOpen={props.onRequest} />
+      <FamilyMap
+        onMember={props.onMember}
+        onInvite={props.onInvite}
+        menu={<RequestMenu onHeadTo={props.onHeadTo} onRequest={props.onRequest} />}
+      />
+      <QuickActions onPickMeUp={props.onPickMeUp} onSos={props.onSos} />
       {isSwitching && (
         <CircleSwitcherSheet
           onNewCircle={props.onNewCircle}

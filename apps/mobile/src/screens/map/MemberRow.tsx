@@ -9,26 +9,31 @@ import { usePosition } from '../../hooks/use-position';
 import { useSharingState } from '../../hooks/use-sharing-state';
 import { useWhereabouts } from '../../hooks/use-whereabouts';
 import { freshnessLabel, isStale } from '../../location/freshness';
+import { AlertBadge } from '../safety/AlertBadge';
+import { useOpenAlertOf } from '../safety/use-alerts';
 
 export function MemberRow({ member, onPress }: { member: Member; onPress(): void }): ReactNode {
   const position = usePosition(member.id);
   const { state } = useSharingState(member);
+  const alert = useOpenAlertOf(member.id);
   const now = useNow();
+
+  function trailing(): ReactNode {
+    if (alert) return <AlertBadge alert={alert} />;
+    if (state !== 'active') return <SharingBadge state={state} />;
+    return (
+      <Text variant="detail" tone="secondary">
+        {position && freshnessLabel(position.ts, now)}
+      </Text>
+    );
+  }
 
   return (
     <Row
       title={member.isMe ? `${member.name} (you)` : member.name}
       detail={useWhereabouts(member)}
       leading={<Avatar person={member} isGrey={position && isStale(position.ts, now)} />}
-      trailing={
-        state === 'active' ? (
-          <Text variant="detail" tone="secondary">
-            {position && freshnessLabel(position.ts, now)}
-          </Text>
-        ) : (
-          <SharingBadge state={state} />
-        )
-      }
+      trailing={trailing()}
       onPress={onPress}
     />
   );

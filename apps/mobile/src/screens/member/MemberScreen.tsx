@@ -1,12 +1,16 @@
+import Hospital from 'lucide-react-native/icons/hospital';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import type { Member } from '../../circles/circle';
 import { EmptyState } from '../../components/EmptyState';
 import { Inset } from '../../components/Inset';
 import { ReachButtons } from '../../components/ReachButtons';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useCircle, useMembers } from '../../hooks/use-circle';
 import { usePosition } from '../../hooks/use-position';
+import { FindRow } from '../find/FindRow';
+import { AskRow } from '../requests/AskRow';
 import { BirthdayRow } from './BirthdayRow';
 import { LostPhoneRow } from './LostPhoneRow';
 import { MemberMap } from './MemberMap';
@@ -16,6 +20,9 @@ interface MemberScreenProps {
   memberId: string;
   onBack(): void;
   onEditProfile(): void;
+  onFind(): void;
+  onHelpNear(): void;
+  onRequest(requestId: string): void;
 }
 
 export function MemberScreen(props: MemberScreenProps): ReactNode {
@@ -41,6 +48,13 @@ function MemberDetail(props: MemberScreenProps & { member: Member }): ReactNode 
           <ReachButtons phone={member.phone} at={position} />
         </Inset>
       )}
+      <FindRow member={member} onFind={props.onFind} />
+      <Row
+        glyph={Hospital}
+        title={member.isMe ? 'Help near you' : 'Help near them'}
+        onPress={props.onHelpNear}
+      />
+      <AskRow memberId={member.id} onRequest={props.onRequest} />
       <BirthdayRow member={member} onEditProfile={props.onEditProfile} />
       <LostPhoneRow member={member} />
     </Screen>

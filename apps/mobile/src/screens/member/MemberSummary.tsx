@@ -7,6 +7,7 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { SharingBadge } from '../../components/SharingBadge';
+import { useLabel } from '../../hooks/use-label';
 import { useNow } from '../../hooks/use-now';
 import { usePosition } from '../../hooks/use-position';
 import { useSharingState } from '../../hooks/use-sharing-state';
@@ -14,19 +15,24 @@ import { useWhereabouts } from '../../hooks/use-whereabouts';
 import { isLowBattery } from '../../location/battery';
 import { freshnessLabel, isStale } from '../../location/freshness';
 import { SPACE } from '../../theme/tokens';
+import { AlertBadge } from '../safety/AlertBadge';
+import { useOpenAlertOf } from '../safety/use-alerts';
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
   const position = usePosition(member.id);
   const { state } = useSharingState(member);
+  const alert = useOpenAlertOf(member.id);
+  const address = useLabel(position);
   const now = useNow();
 
   return (
     <Row
       leading={<Avatar person={member} isGrey={position && isStale(position.ts, now)} />}
       title={useWhereabouts(member)}
-      detail={position && `Updated ${freshnessLabel(position.ts, now).toLowerCase()}`}
+      detail={position && [address, freshnessLabel(position.ts, now)].filter(Boolean).join(' · ')}
       trailing={
         <View style={styles.badges}>
+          {alert && <AlertBadge alert={alert} />}
           {state !== 'active' && <SharingBadge state={state} />}
           {position && <BatteryBadge battery={position.battery} />}
         </View>

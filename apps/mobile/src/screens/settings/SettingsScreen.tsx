@@ -13,12 +13,20 @@ import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/use-app';
 import { useCircle, useLimits, useMembers } from '../../hooks/use-circle';
 import { DISCLAIMER } from '../../words/disclaimer';
+import { BillingRows } from '../billing/BillingRows';
 import { LockRow } from './LockRow';
 import { PauseRow } from './PauseRow';
 import { SharingStatusRow } from './SharingStatusRow';
 
 export type SettingsPage =
-  'Profile' | 'SharingStatus' | 'Members' | 'Appearance' | 'Transfer' | 'Privacy';
+  | 'Profile'
+  | 'SharingStatus'
+  | 'Members'
+  | 'Subscription'
+  | 'CircleLook'
+  | 'Appearance'
+  | 'Transfer'
+  | 'Privacy';
 
 export function SettingsScreen({ onOpen }: { onOpen(page: SettingsPage): void }): ReactNode {
   const { profile } = useStore(useApp().identity.store);
@@ -41,6 +49,7 @@ export function SettingsScreen({ onOpen }: { onOpen(page: SettingsPage): void })
 
       <SectionLabel>This circle</SectionLabel>
       <Row glyph={Users} title="Members" detail={seatsTaken} onPress={() => onOpen('Members')} />
+      <BillingRows onOpen={onOpen} />
 
       <SectionLabel>This phone</SectionLabel>
       <LockRow />

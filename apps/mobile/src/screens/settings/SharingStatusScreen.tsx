@@ -7,6 +7,7 @@ import { wake } from '../../core/start-core';
 import { useApp } from '../../hooks/use-app';
 import { useNow } from '../../hooks/use-now';
 import { fixHurdle, HURDLE_WORDS, HURDLES, hurdlesIn } from '../../location/hurdles';
+import { PushStatusRow } from '../safety/PushStatusRow';
 import { CheckRow } from './CheckRow';
 
 export function SharingStatusScreen({ onBack }: { onBack(): void }): ReactNode {
@@ -31,6 +32,7 @@ export function SharingStatusScreen({ onBack }: { onBack(): void }): ReactNode {
         hasProblem={isOffline}
         fix={{ label: 'Retry', run: () => wake(app) }}
       />
+      <PushStatusRow />
       {HURDLES.map((hurdle) => (
         <CheckRow
           key={hurdle}
