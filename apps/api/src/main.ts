@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import { createStoreVerifiers, LIVE_STORES } from './billing/store-verifiers';
 import { createRelay } from './create-relay';
 import { migrateDatabase, openDatabase } from './db/database';
+import { loadBundled } from './gazetteer/import/load-bundled';
 import { createLog } from './log';
 import { createGatewaySender } from './push/gateway-sender';
 import { readSettings } from './settings';
@@ -35,3 +36,5 @@ closeWithGrace({ logger: false }, async ({ err: error }) => {
   await api.close();
   await db.$client.end();
 });
+
+await loadBundled(db, fileURLToPath(new URL('data', import.meta.url)), log);

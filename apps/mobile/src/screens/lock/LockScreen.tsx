@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
 import { needsPasscode } from '../../lock/lock';
 
-export function LockScreen(): ReactNode {
+export function LockScreen({ onSos }: { onSos(): void }): ReactNode {
   const { lock, circles } = useApp();
   const { failures, isVeiled } = useStore(lock.store);
   const isLost = useStore(circles.store, (state) => state.circles.some(isMyPhoneLost));
@@ -35,6 +35,7 @@ export function LockScreen(): ReactNode {
       footer={
         <>
           <ErrorText message={unlock.error} />
+          <Button label="SOS" variant="alarm" onPress={onSos} />
           <Button
             label={needsPasscode(failures) ? 'Use passcode' : 'Unlock'}
             isBusy={unlock.isBusy}
