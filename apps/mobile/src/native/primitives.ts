@@ -1,6 +1,8 @@
 import { nodeStylePrimitives, type Primitives } from '@homeport/crypto';
-import QuickCrypto from 'react-native-quick-crypto';
+import QuickCrypto, { type Buffer, type KeyObject } from 'react-native-quick-crypto';
 
 export function createNativePrimitives(): Primitives {
-  return nodeStylePrimitives(QuickCrypto, (bytes) => QuickCrypto.Buffer.from(bytes));
+  return nodeStylePrimitives<KeyObject, Buffer>(QuickCrypto, (bytes) =>
+    QuickCrypto.Buffer.from(bytes),
+  );
 }

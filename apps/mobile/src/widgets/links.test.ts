@@ -11,9 +11,12 @@ describe('a link', () => {
     expect(destinationOf(link)).toEqual({ screen });
   });
 
-  it.each(['HOMEPORT://SOS', ' homeport://sos/ ', 'homeport:sos'])('is understood as "%s"', (link) => {
-    expect(destinationOf(link)).toEqual({ screen: 'Sos' });
-  });
+  it.each(['HOMEPORT://SOS', ' homeport://sos/ ', 'homeport:sos'])(
+    'is understood as "%s"',
+    (link) => {
+      expect(destinationOf(link)).toEqual({ screen: 'Sos' });
+    },
+  );
 
   it('passes none of its parameters on', () => {
     expect(destinationOf('homeport://sos?send=now&circleId=1#id')).toEqual({ screen: 'Sos' });
