@@ -1,5 +1,6 @@
 import { createLooks, type Looks } from './billing/circle-look';
 import { createSubscriptions, type Subscriptions } from './billing/subscriptions';
+import { createChat, type Chat } from './chat/chat';
 import { keepBirthdayReminders } from './circles/birthday-reminders';
 import { announceCircleChanges } from './circles/circle-notices';
 import { createCore, type Core } from './core/create-core';
@@ -37,6 +38,7 @@ export interface Homeport extends Core {
   retention: Retention;
   visits: Visits;
   timeline: Timeline;
+  chat: Chat;
 }
 
 /** The whole app but its screens. It runs the same in the background, the preview and the tests. */
@@ -59,6 +61,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const subscriptions = createSubscriptions(core);
   const visits = createVisits(core, places, retention);
   const timeline = createTimeline(core);
+  const chat = createChat(core, lock);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
   startPlaceAlerts(core, { places, visits, retention });
@@ -81,5 +84,6 @@ export async function createApp(ports: Ports): Promise<Homeport> {
     retention,
     visits,
     timeline,
+    chat,
   };
 }

@@ -2,6 +2,7 @@ import { SPOTS } from '@homeport/api/dev/sample-town';
 import { repeat, type Cancel, type LatLon } from '@homeport/shared';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
 import { BillingControls } from './BillingControls';
+import { ChatControls } from './ChatControls';
 import { FindControls } from './FindControls';
 import type { PreviewPhone } from './preview-phone';
 import { SafetyControls } from './SafetyControls';
@@ -71,6 +72,7 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
       <FindControls phone={phone} />
       <SafetyControls phone={phone} />
       <BillingControls phone={phone} />
+      <ChatControls phone={phone} />
       <Tray ports={ports} />
     </>
   );

@@ -21,6 +21,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

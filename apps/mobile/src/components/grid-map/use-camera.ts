@@ -1,18 +1,10 @@
 import type { LatLon } from '@homeport/shared';
 import { useMemo, useRef, useState } from 'react';
-import {
-  PanResponder,
-  type GestureResponderEvent,
-  type GestureResponderHandlers,
-} from 'react-native';
+import { PanResponder, type GestureResponderHandlers } from 'react-native';
+import { fingerGap } from '../finger-gap';
 import { fitCamera, unproject, type Camera } from './camera';
 
 const DRAG_FROM_POINTS = 4;
-
-function fingerGap({ nativeEvent }: GestureResponderEvent): number | undefined {
-  const [first, second] = nativeEvent.touches;
-  return first && second && Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY);
-}
 
 /** A camera that fits `frame`, until the user drags or pinches it. */
 export function useCamera(
