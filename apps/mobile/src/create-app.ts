@@ -21,6 +21,8 @@ import { createSafety, type Safety } from './safety/safety';
 import { createPreferences, type Preferences } from './store/preferences';
 import { discardHalfRestore } from './transfer/belongings';
 import { createHandover, type Handover } from './transfer/handover';
+import { followLinks } from './widgets/links';
+import { keepWidgetsFresh } from './widgets/snapshot';
 
 export interface Homeport extends Core {
   preferences: Preferences;
@@ -64,6 +66,8 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const chat = createChat(core, lock);
   announceCircleChanges(core);
   keepBirthdayReminders(core);
+  keepWidgetsFresh(core);
+  followLinks(core);
   startPlaceAlerts(core, { places, visits, retention });
 
   startCore(core);

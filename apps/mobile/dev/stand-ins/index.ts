@@ -21,6 +21,7 @@ import { createStandInPhotoPicker, type StandInPhotoPicker } from './photo-picke
 import { createStandInPush, type StandInPush } from './push';
 import { createStandInSpeaker, type StandInSpeaker } from './speaker';
 import { createStandInSecrets } from './storage';
+import { createStandInWidgets, type StandInWidgets } from './widgets';
 
 const CHEAP_INVITES: ScryptCost = { N: 2 ** 4, r: 1, p: 1 };
 
@@ -43,6 +44,7 @@ export interface StandIns extends Ports {
   microphone: StandInMicrophone;
   speaker: StandInSpeaker;
   phoneUse: StandInPhoneUse;
+  widgets: StandInWidgets;
 }
 
 /** What differs between Node and a browser. */
@@ -87,5 +89,6 @@ export function createStandIns(host: Host): StandIns {
     microphone: createStandInMicrophone(clock, files),
     speaker: createStandInSpeaker(clock, files),
     phoneUse: createStandInPhoneUse(),
+    widgets: createStandInWidgets(),
   };
 }

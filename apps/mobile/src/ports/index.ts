@@ -20,6 +20,7 @@ import type { Push } from './push';
 import type { Secrets } from './secrets';
 import type { Speaker } from './speaker';
 import type { Storage } from './storage';
+import type { Widgets } from './widgets';
 
 /** Everything that the app needs from a phone. An entry point hands all of it in. */
 export interface Ports {
@@ -47,6 +48,7 @@ export interface Ports {
   microphone: Microphone;
   speaker: Speaker;
   phoneUse: PhoneUse;
+  widgets: Widgets;
   /** For a fault that no screen can show. It stays on the phone. */
   reportError(error: unknown): void;
 }
