@@ -31,7 +31,7 @@ export function createStandInBilling(clock: Clock, account: Storage): StandInBil
 
   async function getReceipt(): Promise<string | undefined> {
     const purchase = owned();
-    return purchase && purchase.status !== 'expired' ? JSON.stringify(purchase) : undefined;
+    return purchase && JSON.stringify(purchase);
   }
 
   const billing: StandInBilling = {

@@ -30,7 +30,7 @@ export interface Receipts {
   store: StoreApi<{ order?: Order }>;
   send(circleId: string, claim: ReceiptClaim): Promise<ReceiptVerdict>;
   /** Saves a paid receipt, then tries to send it. What stands in the way shows in `store`. */
-  deliver(circleId: string, receipt: Receipt): Promise<void>;
+  deliver(begun: Order, receipt: Receipt): Promise<void>;
   /** Sends what is waiting, as the app does each time that it is opened. */
   catchUp(): Promise<void>;
 }
@@ -54,13 +54,15 @@ export function createReceipts(core: Core): Receipts {
     return verdict;
   }
 
-  async function deliver(circleId: string, receipt: Receipt): Promise<void> {
-    const order: Order = { circleId, receipt };
+  async function deliver(begun: Order, receipt: Receipt): Promise<void> {
+    const { circleId, pendingSinceTs } = begun;
+    const order: Order = { circleId, pendingSinceTs, receipt };
     store.setState({ order });
     retry.set(clock.now() + RETRY_MS);
     try {
-      await send(circleId, { receipt, mayMove: false });
-      settle(order, undefined);
+      const { status } = await send(circleId, { receipt, mayMove: false });
+      // An expired receipt is an earlier purchase's, and the one that was ordered may still come.
+      settle(order, status === 'expired' ? { circleId, pendingSinceTs } : undefined);
     } catch (error) {
       if (isPassing(error)) return;
       if (!(error instanceof Refusal)) throw error;
@@ -85,7 +87,7 @@ export function createReceipts(core: Core): Receipts {
     if (order && circles.find(order.circleId)) {
       // The store may have taken the money after the app was closed.
       const receipt = order.receipt ?? (await currentReceipt());
-      if (receipt) return deliver(order.circleId, receipt);
+      if (receipt) return deliver(order, receipt);
     }
 
     // The payer may be back from cancelling, or from fixing a payment.

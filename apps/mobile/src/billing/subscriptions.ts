@@ -73,7 +73,7 @@ export function createSubscriptions(core: Core): Subscriptions {
 
     switch (result.outcome) {
       case 'paid':
-        return receipts.deliver(circleId, { store: appStore.name, token: result.receipt });
+        return receipts.deliver({ circleId }, { store: appStore.name, token: result.receipt });
       case 'pending':
         return store.setState({ order: { circleId, pendingSinceTs: clock.now() } });
       case 'cancelled':

@@ -19,6 +19,6 @@ export interface Billing {
   purchase(productId: ProductId): Promise<PurchaseResult>;
   /** Like `getReceipt`, but asks the store afresh, which may ask the user to sign in. */
   restore(): Promise<string | undefined>;
-  /** The receipt of the store account's running subscription. It never shows a prompt. */
+  /** The store account's subscription, with no prompt. Only the server can say if it still runs. */
   getReceipt(): Promise<string | undefined>;
 }
