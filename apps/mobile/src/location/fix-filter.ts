@@ -1,5 +1,6 @@
-import { distanceM, LatLon, SECOND_MS } from '@homeport/shared';
+import { LatLon, SECOND_MS } from '@homeport/shared';
 import type { RawFix } from '../ports/locator';
+import { averageSpeedMps, leastSpeedMps, secondsBetween, type Sighting } from './speed';
 
 const VAGUE_ABOVE_M = 100;
 const IMPOSSIBLE_SPEED_MPS = 90;
@@ -9,11 +10,6 @@ const SPEED_ERROR_MPS = 2;
 const TRAIL_STEP_MS = 5 * SECOND_MS;
 /** Enough to reach back as far as the least sharp of fixes needs: 100 m at 2 m/s. */
 const TRAIL_LENGTH = 12;
-
-interface Sighting extends LatLon {
-  ts: number;
-  accuracyM: number;
-}
 
 export interface Fix extends Sighting {
   speedMps: number;
@@ -41,7 +37,7 @@ export function filterFix(
   raw: RawFix,
   now: number,
 ): { state: FilterState; fix?: Fix } {
-  if (!isOnEarth(raw)) return { state };
+  if (!isOnEarth(raw) || Number.isNaN(raw.ts)) return { state };
   const { lat, lon, accuracyM, battery = -1 } = raw;
   // A fix dated in the future would make every later one look old.
   const seen = { lat, lon, accuracyM, ts: Math.round(Math.min(raw.ts, now)) };
@@ -76,7 +72,7 @@ function measuredSpeedMps(
 ): number | undefined {
   if (speedMps !== 0) return speedMps !== undefined && speedMps > 0 ? speedMps : undefined;
   // Android also says 0 when it does not know, so the position has to agree.
-  const hasMoved = last && distanceM(last, seen) / secondsBetween(last, seen) > SPEED_ERROR_MPS;
+  const hasMoved = last && averageSpeedMps(last, seen) > SPEED_ERROR_MPS;
   return hasMoved ? undefined : 0;
 }
 
@@ -86,7 +82,7 @@ function derivedSpeedMps(trail: Sighting[], to: Sighting): number {
     (earlier) =>
       Math.max(earlier.accuracyM, to.accuracyM) / secondsBetween(earlier, to) <= SPEED_ERROR_MPS,
   );
-  if (from) return distanceM(from, to) / secondsBetween(from, to);
+  if (from) return averageSpeedMps(from, to);
   const oldest = trail.at(-1);
   return oldest ? leastSpeedMps(oldest, to) : 0;
 }
@@ -95,14 +91,4 @@ function extended(trail: Sighting[], seen: Sighting): Sighting[] {
   const [newest] = trail;
   if (isVague(seen) || (newest && seen.ts - newest.ts < TRAIL_STEP_MS)) return trail;
   return [seen, ...trail].slice(0, TRAIL_LENGTH);
-}
-
-/** The lowest speed that two fixes prove, given their accuracies. */
-function leastSpeedMps(from: Sighting, to: Sighting): number {
-  const provenM = Math.max(0, distanceM(from, to) - from.accuracyM - to.accuracyM);
-  return provenM / secondsBetween(from, to);
-}
-
-export function secondsBetween(from: { ts: number }, to: { ts: number }): number {
-  return (to.ts - from.ts) / SECOND_MS;
 }

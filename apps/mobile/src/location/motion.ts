@@ -1,5 +1,5 @@
 import { distanceM, MINUTE_MS, type LatLon } from '@homeport/shared';
-import type { Fix } from './fix-filter';
+import { isVague, type Fix } from './fix-filter';
 
 const MOVED_AT_M = 40;
 const MOVING_FROM_MPS = 1;
@@ -14,9 +14,13 @@ export interface Motion {
 
 export function nextMotion(motion: Motion | undefined, fix: Fix): Motion {
   const here = { spot: { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM }, sinceTs: fix.ts };
-  if (!motion) return { ...here, isMoving: fix.speedMps >= MOVING_FROM_MPS };
+  // What it knew lies in the future once the phone's clock has been set back.
+  if (!motion || motion.sinceTs > fix.ts) {
+    return { ...here, isMoving: fix.speedMps >= MOVING_FROM_MPS && !isVague(fix) };
+  }
 
-  const noiseM = Math.max(MOVED_AT_M, fix.accuracyM + motion.spot.accuracyM);
+  // About a third of fixes are further off than their accuracy says.
+  const noiseM = Math.max(MOVED_AT_M, 2 * fix.accuracyM + motion.spot.accuracyM);
   if (distanceM(motion.spot, fix) > noiseM) return { ...here, isMoving: true };
 
   return {
