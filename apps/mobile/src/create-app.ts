@@ -68,6 +68,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   keepBirthdayReminders(core);
   keepWidgetsFresh(core);
   followLinks(core);
+  retention.onDelete(driving.trips.deleteBefore);
   startPlaceAlerts(core, { places, visits, retention });
 
   startCore(core);

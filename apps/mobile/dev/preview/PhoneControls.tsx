@@ -1,8 +1,9 @@
 import { SPOTS } from '@homeport/api/dev/sample-town';
-import { repeat, type Cancel, type LatLon } from '@homeport/shared';
-import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import { repeat } from '@homeport/shared';
+import { useEffect, useReducer, useState, type ReactNode } from 'react';
 import { BillingControls } from './BillingControls';
 import { ChatControls } from './ChatControls';
+import { DrivingControls } from './DrivingControls';
 import { FindControls } from './FindControls';
 import type { PreviewPhone } from './preview-phone';
 import { SafetyControls } from './SafetyControls';
@@ -15,13 +16,7 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
   const { ports } = phone;
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const [speedMps, setSpeedMps] = useState(20);
-  const stopTravelling = useRef<Cancel>(undefined);
   useEffect(() => repeat(ports.clock, REDRAW_MS, redraw), [ports]);
-
-  function goTo(spot: LatLon): void {
-    stopTravelling.current?.();
-    stopTravelling.current = travel(ports, spot, speedMps);
-  }
 
   function setOffline(isOffline: boolean): void {
     ports.network.setOnline(!isOffline);
@@ -46,7 +41,7 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
           <option value={1.5}>Walk to</option>
         </select>
         {Object.entries(SPOTS).map(([name, spot]) => (
-          <button key={name} onClick={() => goTo(spot)}>
+          <button key={name} onClick={() => travel(ports, spot, speedMps)}>
             {name}
           </button>
         ))}
@@ -69,6 +64,7 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
           In the background
         </label>
       </div>
+      <DrivingControls phone={phone} />
       <FindControls phone={phone} />
       <SafetyControls phone={phone} />
       <BillingControls phone={phone} />

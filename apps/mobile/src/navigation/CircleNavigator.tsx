@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useState, type ReactNode } from 'react';
 import { billingRoutes } from './billing-routes';
 import { circleRoutes } from './circle-routes';
+import { drivingRoutes } from './driving-routes';
 import { requestRoutes } from './request-routes';
 import { Stack, type Routes } from './routes';
 import { safetyRoutes } from './safety-routes';
@@ -28,6 +29,7 @@ export function CircleNavigator(): ReactNode {
         {requestRoutes}
         {safetyRoutes}
         {billingRoutes}
+        {drivingRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -31,6 +31,7 @@ function MemberRoute({ navigation, route }: RouteProps<'Member'>): ReactNode {
       memberId={route.params.id}
       onBack={navigation.goBack}
       onEditProfile={() => navigation.navigate('Profile')}
+      onDrivingReport={() => navigation.navigate('DrivingReport', route.params)}
       onFind={() => navigation.navigate('Find', route.params)}
       onHelpNear={() => navigation.navigate('HelpNear', route.params)}
       onRequest={(id) => navigation.navigate('Request', { id })}

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useCircle, useMembers } from '../../hooks/use-circle';
 import { usePosition } from '../../hooks/use-position';
+import { DrivingReportRow } from '../driving/DrivingReportRow';
 import { FindRow } from '../find/FindRow';
 import { AskRow } from '../requests/AskRow';
 import { BirthdayRow } from './BirthdayRow';
@@ -23,6 +24,7 @@ interface MemberScreenProps {
   onFind(): void;
   onHelpNear(): void;
   onRequest(requestId: string): void;
+  onDrivingReport(): void;
 }
 
 export function MemberScreen(props: MemberScreenProps): ReactNode {
@@ -55,6 +57,7 @@ function MemberDetail(props: MemberScreenProps & { member: Member }): ReactNode 
         onPress={props.onHelpNear}
       />
       <AskRow memberId={member.id} onRequest={props.onRequest} />
+      <DrivingReportRow memberId={member.id} onPress={props.onDrivingReport} />
       <BirthdayRow member={member} onEditProfile={props.onEditProfile} />
       <LostPhoneRow member={member} />
     </Screen>
