@@ -1,5 +1,6 @@
 import { SPOTS } from '@homeport/api/dev/sample-town';
 import { setUp } from '../set-up';
+import { holdDemoChat } from './demo-chat';
 import type { PreviewPhones } from './preview-phone';
 
 const IS_ASSEMBLED = 'demo family';
@@ -23,5 +24,6 @@ export async function assembleDemoFamily({ Ada, Ben, Cleo, New }: PreviewPhones)
 
   const circleId = await Ada.app.membership.create('The Okafors');
   for (const { app } of [Ben, Cleo]) await app.invites.join(await Ada.app.invites.create(circleId));
+  await holdDemoChat({ Ada, Ben, Cleo, New }, circleId);
   localStorage.setItem(IS_ASSEMBLED, 'yes');
 }

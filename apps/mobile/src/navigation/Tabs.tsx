@@ -3,13 +3,17 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import MapGlyph from 'lucide-react-native/icons/map';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../components/Icon';
+import { useCircle } from '../hooks/use-circle';
+import { useUnreadBadge } from '../hooks/use-unread-badge';
 import { usePalette } from '../theme/palette-context';
 import { SPACE, TYPE } from '../theme/tokens';
+import { ChatRoute } from './chat-routes';
 import { MapRoute } from './circle-routes';
 import type { TabRoutes } from './routes';
 import { SafetyRoute } from './safety-routes';
@@ -25,6 +29,7 @@ function withIcon(glyph: Glyph): BottomTabNavigationOptions {
 export function Tabs(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnreadBadge(useCircle().id);
   return (
     <Tab.Navigator
       screenOptions={{
@@ -33,11 +38,21 @@ export function Tabs(): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TYPE.tag,
+        tabBarBadgeStyle: { fontFamily: TYPE.tag.fontFamily, color: palette.onAction },
         tabBarInactiveTintColor: palette.secondary,
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: SPACE.xs },
       }}
     >
       <Tab.Screen name="Map" component={MapRoute} options={withIcon(MapGlyph)} />
+      <Tab.Screen
+        name="Chat"
+        component={ChatRoute}
+        options={{
+          ...withIcon(MessageSquare),
+          tabBarBadge: unread,
+          tabBarAccessibilityLabel: unread && `Chat, ${unread} unread`,
+        }}
+      />
       <Tab.Screen name="Safety" component={SafetyRoute} options={withIcon(Shield)} />
       <Tab.Screen name="Settings" component={SettingsRoute} options={withIcon(Settings)} />
     </Tab.Navigator>

@@ -3,12 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { membersOf } from '../../circles/circle';
+import { membersOf, type Circle } from '../../circles/circle';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useApp } from '../../hooks/use-app';
 import { useCircle } from '../../hooks/use-circle';
+import { useUnreadBadge } from '../../hooks/use-unread-badge';
 import { formatCount } from '../../words/format';
 import { RenameCircleForm } from './RenameCircleForm';
 
@@ -41,10 +42,9 @@ export function CircleSwitcherSheet(props: CircleSwitcherSheetProps): ReactNode 
   return (
     <Sheet title="Your circles" onClose={onClose}>
       {all.map((circle) => (
-        <ChoiceRow
+        <CircleRow
           key={circle.id}
-          title={circle.name}
-          detail={formatCount(membersOf(circle).length, 'person', 'people')}
+          circle={circle}
           isChosen={circle.id === selected.id}
           onChoose={() => closeThen(() => circles.select(circle.id))}
         />
@@ -53,5 +53,23 @@ export function CircleSwitcherSheet(props: CircleSwitcherSheetProps): ReactNode 
       <Row glyph={Plus} title="Create circle" onPress={() => closeThen(onNewCircle)} />
       <Row glyph={Ticket} title="Join with invite" onPress={() => closeThen(onJoinCircle)} />
     </Sheet>
+  );
+}
+
+interface CircleRowProps {
+  circle: Circle;
+  isChosen: boolean;
+  onChoose(): void;
+}
+
+function CircleRow({ circle, ...choice }: CircleRowProps): ReactNode {
+  const people = formatCount(membersOf(circle).length, 'person', 'people');
+  const unread = useUnreadBadge(circle.id);
+  return (
+    <ChoiceRow
+      {...choice}
+      title={circle.name}
+      detail={unread ? `${people} · ${unread} unread` : people}
+    />
   );
 }
