@@ -1,11 +1,14 @@
 import { filterFix, type FilterState, type Fix } from '../../src/location/fix-filter';
+import type { Stop } from '../../src/places/stops';
 import type { RawFix } from '../../src/ports/locator';
 import type { ReplayOptions } from './options';
+import { replayPlaceEvents, type ReplayedEvent } from './place-events';
+import { replayStops } from './stops';
 import { replayTrips, type ReplayedTrip } from './trips';
 
 interface Replayed {
-  stops: never[];
-  placeEvents: never[];
+  stops: Stop[];
+  placeEvents: ReplayedEvent[];
   trips: ReplayedTrip[];
 }
 
@@ -13,7 +16,12 @@ interface Replayed {
 export function replay(trace: RawFix[], options: ReplayOptions): Replayed {
   const untilTs = options.untilTs ?? trace.reduce((newest, { ts }) => Math.max(newest, ts), 0);
   const fixes = filtered(trace.filter(({ ts }) => ts <= untilTs));
-  return { stops: [], placeEvents: [], trips: replayTrips(fixes, untilTs) };
+  const trips = replayTrips(fixes, untilTs);
+  return {
+    stops: replayStops(fixes, trips, untilTs),
+    placeEvents: replayPlaceEvents(fixes, options.places),
+    trips,
+  };
 }
 
 /** The fixes that the phone's rules would be given, with its clock following the newest. */

@@ -1,21 +1,18 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import type { Member } from '../../circles/circle';
-import { CircleMap } from '../../components/map/CircleMap';
 import { MemberPin } from '../../components/map/MemberPin';
 import { usePosition } from '../../hooks/use-position';
+import { DayMap } from './DayMap';
+import { useDay } from './use-day';
 
+/** Where a member is, and the way that they came today. */
 export function MemberMap({ member }: { member: Member }): ReactNode {
   const position = usePosition(member.id);
-  const frame = useMemo(() => (position ? [position] : []), [position]);
+  const today = useDay(member.id);
   if (!position) return null;
   return (
-    <View style={styles.map}>
-      <CircleMap frame={frame} isStill>
-        <MemberPin member={member} />
-      </CircleMap>
-    </View>
+    <DayMap day={today} alsoShow={[position]}>
+      <MemberPin member={member} />
+    </DayMap>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 220 } });
