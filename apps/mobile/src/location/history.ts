@@ -99,15 +99,15 @@ export function createHistory(stores: Stores): History {
   }
 
   function deleteBefore(track: Track, ts: number): void {
-    const stay = stillValid(readBefore(track, ts));
     const later = readFrom(track, ts);
+    const stay = stayAcross(readBefore(track, ts), later);
     const days = daysOf(track);
     for (const chunk of days.filter((day) => day <= dayOf(ts)).flatMap(chunksOf)) {
       if (chunk <= chunkOf(ts)) stores.remove(keyOf(track, chunk));
     }
     saveDays(track, later.length > 0 ? days.filter((day) => day >= dayOf(ts)) : []);
     // A quiet phone's stay may rest on one old point, so it starts again where history now does.
-    const carried = stay && later.length > 0 ? [{ ...stay, ts, stillSinceTs: undefined }] : [];
+    const carried = stay ? [{ ...stay, ts, stillSinceTs: undefined }] : [];
     add(track, [...carried, ...later]);
   }
 
@@ -128,8 +128,8 @@ export function createHistory(stores: Stores): History {
   };
 }
 
-/** The last sharp point, unless a pause has followed it. */
-function stillValid(positions: Position[]): Position | undefined {
-  const last = positions.filter((position) => position.isAfterGap || !isVague(position)).at(-1);
-  return last && isVague(last) ? undefined : last;
+/** The last sharp point before a cut, if sharing went on unbroken to a point after it. */
+function stayAcross(earlier: Position[], [next]: Position[]): Position | undefined {
+  const last = earlier.filter((position) => position.isAfterGap || !isVague(position)).at(-1);
+  return last && !isVague(last) && next && !next.isAfterGap ? last : undefined;
 }

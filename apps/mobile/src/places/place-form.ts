@@ -6,6 +6,8 @@ const USUAL_RADIUS_M = 100;
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const TYPED_TIME = /^(\d{1,2}?)[:.h]?([0-5]\d)?(?:([ap])\.?(?:m\.?)?)?$/;
 
+const Details = Place.omit({ lat: true, lon: true });
+
 /** A place as it is typed. */
 export interface PlaceForm extends Omit<Place, 'lat' | 'lon' | 'arriveBy'> {
   pin?: LatLon;
@@ -59,8 +61,8 @@ export function readTime(typed: string): string | undefined {
 export function readForm(form: PlaceForm): { place?: Place; errors: PlaceErrors } {
   const { pin, hasArriveBy, memberId, time, days, timeZone, ...rest } = form;
   const arriveBy = hasArriveBy ? { memberId, time: readTime(time), days, timeZone } : undefined;
-  const { data: place, error } = Place.safeParse({ ...pin, ...rest, arriveBy });
+  const { data: details, error } = Details.safeParse({ ...rest, arriveBy });
   const problems = error?.issues.map(({ path, message }) => [path.at(-1), message]) ?? [];
   if (!pin) problems.push(['pin', 'Search for the address, or tap the map.']);
-  return { place, errors: Object.fromEntries(problems) };
+  return { place: details && pin && { ...details, ...pin }, errors: Object.fromEntries(problems) };
 }

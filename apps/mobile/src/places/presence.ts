@@ -99,9 +99,10 @@ function nextPresence(
   fix: Fix,
 ): Presence | undefined {
   const side = around.includes(place) ? 'inside' : 'outside';
-  if (side === 'outside' && !isClearlyOutside(place, fix)) return known;
-
   const outline = outlineOf(place);
+  // An unclear point counts for neither side, but being at the place next door will do for a start.
+  const isUnclear = side === 'outside' && !isClearlyOutside(place, fix);
+  if (isUnclear && (known || around.length === 0)) return known;
   if (known?.outline !== outline || known.side === side) return { side, outline };
 
   // The first point lies in the future if the phone's clock has been set back.
