@@ -8,8 +8,8 @@ const RENEW_EVERY_MS = 15 * SECOND_MS;
 
 /** While this phone's owner is on a walk, keeps an alert with the server that its silence releases. */
 export function holdWalkAlerts(core: Core, log: RequestLog): void {
-  const { clock, stores, deadlines, newId, circles, records } = core;
-  const heldOf = stores.perCircle<{ id?: string }>('walk-alert', {});
+  const { clock, stores, events, deadlines, newId, circles, records } = core;
+  const heldOf = stores.perCircle<{ id?: string; fixTs?: number }>('walk-alert', {});
   const renewal = deadlines.define('walk-alert', renew);
 
   function isWalking(circleId: string): boolean {
@@ -27,7 +27,7 @@ export function holdWalkAlerts(core: Core, log: RequestLog): void {
     if (isWalking(circleId)) {
       const id = heldId ?? newId();
       const location = alertLocation(core, circleId);
-      held.setState({ id });
+      held.setState({ id, fixTs: location?.ts });
       renewal.set(now + RENEW_EVERY_MS, circleId);
       records.hold(ALERT_RECORD, {
         circleId,
@@ -42,6 +42,13 @@ export function holdWalkAlerts(core: Core, log: RequestLog): void {
   }
 
   log.events.on('changed', renew);
+  // A renewal that found only an old fix must not keep the next one out of the alert.
+  events.on('fix', (fix) => {
+    for (const { id: circleId } of circles.all()) {
+      const { id, fixTs = 0 } = heldOf(circleId).getState();
+      if (id && fix.ts - fixTs >= RENEW_EVERY_MS) renew(circleId);
+    }
+  });
   // A released alert's id is spent, and the rest of the walk needs another.
   records.on(ALERT_RECORD, ({ circleId, id }) => {
     if (id !== heldOf(circleId).getState().id) return;
