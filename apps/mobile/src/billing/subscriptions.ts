@@ -64,6 +64,7 @@ export function createSubscriptions(core: Core): Subscriptions {
 
   async function pay(circleId: string, productId: ProductId): Promise<void> {
     await api.post(`/v1/circles/${circleId}/checkout`, {});
+    const { order: earlier } = store.getState();
     // It stays after a failure too, since a store can fail and still take the money.
     store.setState({ order: { circleId } });
     const result = await ports.billing.purchase(productId).catch(async (error: unknown) => {
@@ -77,7 +78,7 @@ export function createSubscriptions(core: Core): Subscriptions {
       case 'pending':
         return store.setState({ order: { circleId, pendingSinceTs: clock.now() } });
       case 'cancelled':
-        store.setState({ order: undefined });
+        store.setState({ order: earlier });
         return cancelCheckout(circleId);
     }
   }

@@ -122,6 +122,19 @@ describe('a pending purchase', () => {
     expect(tierOn(ada)).toBe('pro');
   });
 
+  it('is still awaited after a second try is cancelled', async () => {
+    const [ada] = await world.circleOf(1);
+    for (const outcome of ['pending', 'cancelled']) {
+      ada.ports.billing.nextOutcome = outcome;
+      await buy(ada);
+    }
+
+    ada.ports.billing.charge('homeport.monthly');
+    await reopen(ada);
+
+    expect(tierOn(ada)).toBe('pro');
+  });
+
   it('is not taken for an earlier purchase that has expired', async () => {
     const [ada] = await paidCircleOf(world, 1);
     await storeSays('expired', ada);

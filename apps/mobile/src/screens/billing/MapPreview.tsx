@@ -1,28 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapStyle } from '../../billing/circle-look';
 import { CircleMap } from '../../components/map/CircleMap';
-import { useApp, useViews } from '../../hooks/use-app';
-import { useCircle } from '../../hooks/use-circle';
-import { usePalette } from '../../theme/palette-context';
+import { MemberPin } from '../../components/map/MemberPin';
+import { useMembers } from '../../hooks/use-circle';
+import { useFamilyFrame } from '../map/use-family-frame';
 import { MapSwatch } from './Swatches';
 
-const SAMPLE_PLACE_RADIUS_M = 100;
-
-/** The real map around a member, with a ring as a place would have. A sketch, if no one has a pin. */
+/** The family's own map in another style. A sketch, while no one has a pin. */
 export function MapPreview({ mapStyle }: { mapStyle: MapStyle }): ReactNode {
-  const { positions } = useApp();
-  const { Disc } = useViews().map;
-  const circleId = useCircle().id;
-  const color = usePalette().action;
-  const [frame] = useState(() => positions.everyone(circleId).slice(0, 1));
-  const [centre] = frame;
-
+  const members = useMembers();
+  const { frame } = useFamilyFrame();
   return (
     <View aria-hidden style={styles.preview}>
-      {centre ? (
+      {frame.length > 0 ? (
         <CircleMap frame={frame} previewStyle={mapStyle} isStill>
-          <Disc centre={centre} radiusM={SAMPLE_PLACE_RADIUS_M} color={color} />
+          {members.map((member) => (
+            <MemberPin key={member.id} member={member} />
+          ))}
         </CircleMap>
       ) : (
         <View style={StyleSheet.absoluteFill}>
@@ -33,4 +28,4 @@ export function MapPreview({ mapStyle }: { mapStyle: MapStyle }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ preview: { flexGrow: 1, minHeight: 180 } });
+const styles = StyleSheet.create({ preview: { flexGrow: 1, minHeight: 200 } });

@@ -20,8 +20,7 @@ export function Pitch({ isCovered }: { isCovered: boolean }): ReactNode {
           {isCovered ? 'Everyone is covered' : 'One pays, everyone gets it'}
         </Text>
         <Text variant="detail" tone="secondary">
-          One subscription covers the whole circle. SOS, crash detection and all other safety
-          features are always free.
+          SOS, crash detection and all other safety features are always free.
         </Text>
       </View>
     </PaletteContext>

@@ -44,7 +44,7 @@ export function ManageRow(): ReactNode {
     <WorkingRow
       glyph={ExternalLink}
       title="Manage"
-      detail={`Change or cancel what you pay in ${label}`}
+      detail={`Change or cancel in ${label}`}
       work={() => otherApps.open(manageUrl)}
     />
   );

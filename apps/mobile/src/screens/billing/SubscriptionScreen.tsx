@@ -1,5 +1,6 @@
 import { tierOf } from '@homeport/shared';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { stageOf } from '../../billing/standing';
 import { Screen } from '../../components/Screen';
@@ -37,15 +38,18 @@ export function SubscriptionScreen({ onBack, onPrivacy }: SubscriptionScreenProp
   );
 
   return (
-    <Screen title="Subscription" status={name} onBack={onBack} footer={offer}>
+    <Screen title="Subscription" status={name} onBack={onBack} footer={offer} isFixed>
       {stage && <OrderBanner stage={stage} refusal={order?.refusal} onMove={move.ask} />}
-      <Pitch isCovered={isCovered} />
-      {subscription && <StandingRows subscription={subscription} />}
-      {isPayer && <ManageRow />}
-      <Included isCovered={isCovered} />
-      <RestoreRow onRestore={() => move.askIfInUse(subscriptions.restore(id))} />
-      {!isPayer && <ManageRow />}
-      <SmallPrint onPrivacy={onPrivacy} />
+      {/* News of a purchase starts the page again from its top. */}
+      <ScrollView key={`${stage}/${isCovered}`}>
+        <Pitch isCovered={isCovered} />
+        {subscription && <StandingRows subscription={subscription} />}
+        {isPayer && <ManageRow />}
+        <Included isCovered={isCovered} />
+        <RestoreRow onRestore={() => move.askIfInUse(subscriptions.restore(id))} />
+        {!isPayer && <ManageRow />}
+        <SmallPrint onPrivacy={onPrivacy} />
+      </ScrollView>
       {move.isAsking && <MoveSheet onClose={move.close} />}
     </Screen>
   );
