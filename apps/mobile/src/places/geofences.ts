@@ -7,20 +7,13 @@ import type { Places } from './places';
 
 /** All that iOS watches for one app. */
 const MAX_REGIONS = 20;
-/** Smaller geofences often fail to fire. They only wake the app, so a wide one does no harm. */
-const SMALLEST_RADIUS_M = 200;
 const CHOOSE_AGAIN_AFTER_M = 1000;
 
 export function regionsFor(places: Place[], here: LatLon | undefined): Region[] {
   return (here ? nearestFirst(places, here) : places)
     .slice(0, MAX_REGIONS)
     .sort((a, b) => a.id.localeCompare(b.id))
-    .map(({ id, lat, lon, radiusM }) => ({
-      id,
-      lat,
-      lon,
-      radiusM: Math.max(radiusM, SMALLEST_RADIUS_M),
-    }));
+    .map(({ id, lat, lon, radiusM }) => ({ id, lat, lon, radiusM }));
 }
 
 /** Has the system wake the app at the nearest places of all its circles. */

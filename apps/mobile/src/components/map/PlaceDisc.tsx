@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useViews } from '../../hooks/use-app';
+import { usePlaces } from '../../hooks/use-places';
 import type { Place } from '../../places/place';
 import { usePalette } from '../../theme/palette-context';
 import { initialOf } from '../../words/initial';
@@ -17,4 +18,8 @@ export function PlaceDisc({
       <SpotMarker at={place} sign={initialOf(place.name)} label={`${place.name} on the map`} />
     </>
   );
+}
+
+export function PlaceDiscs(): ReactNode {
+  return usePlaces().map((place) => <PlaceDisc key={place.id} place={place} />);
 }

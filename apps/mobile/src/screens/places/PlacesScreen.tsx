@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { CircleMap } from '../../components/map/CircleMap';
-import { PlaceDisc } from '../../components/map/PlaceDisc';
+import { PlaceDiscs } from '../../components/map/PlaceDisc';
 import { edgesOf, useFrame } from '../../components/map/use-frame';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -63,9 +63,7 @@ function PlacesMap({ places }: { places: Place[] }): ReactNode {
   return (
     <View style={styles.map}>
       <CircleMap frame={useFrame(places.flatMap(edgesOf))} isStill>
-        {places.map((place) => (
-          <PlaceDisc key={place.id} place={place} />
-        ))}
+        <PlaceDiscs />
       </CircleMap>
     </View>
   );
