@@ -1,6 +1,7 @@
 import { SPOTS } from '@homeport/api/dev/sample-town';
 import { setUp } from '../set-up';
 import { holdDemoChat } from './demo-chat';
+import { addDemoMorning } from './demo-morning';
 import type { PreviewPhones } from './preview-phone';
 
 const IS_ASSEMBLED = 'demo family';
@@ -9,9 +10,6 @@ const IS_ASSEMBLED = 'demo family';
 export async function assembleDemoFamily({ Ada, Ben, Cleo, New }: PreviewPhones): Promise<void> {
   if (localStorage.getItem(IS_ASSEMBLED)) return;
 
-  Ada.ports.locator.reading = { ...SPOTS.Home, battery: 86 };
-  Ben.ports.locator.reading = { ...SPOTS.Office, battery: 54, accuracyM: 45 };
-  Cleo.ports.locator.reading = { ...SPOTS.School, battery: 31 };
   New.ports.locator.reading = SPOTS.Park;
   await setUp(Ada.app, { name: 'Ada', color: 'sky', phone: '+1 920 555 0141' });
   await setUp(Ben.app, { name: 'Ben', color: 'marigold', phone: '+1 920 555 0152' });
@@ -24,6 +22,7 @@ export async function assembleDemoFamily({ Ada, Ben, Cleo, New }: PreviewPhones)
 
   const circleId = await Ada.app.membership.create('The Okafors');
   for (const { app } of [Ben, Cleo]) await app.invites.join(await Ada.app.invites.create(circleId));
+  await addDemoMorning({ Ada, Ben, Cleo, New }, circleId);
   await holdDemoChat({ Ada, Ben, Cleo, New }, circleId);
   localStorage.setItem(IS_ASSEMBLED, 'yes');
 }

@@ -6,6 +6,7 @@ import { useCircle } from './use-circle';
 import { useNow } from './use-now';
 import { usePosition } from './use-position';
 import { useSharingState } from './use-sharing-state';
+import { useStay } from './use-stay';
 
 export function useWhereabouts(member: Member): string {
   const statuses = useApp().statuses.storeOf(useCircle().id);
@@ -13,6 +14,7 @@ export function useWhereabouts(member: Member): string {
     ...useSharingState(member),
     locationAccess: useStore(statuses, (byMember) => byMember[member.id]),
     position: usePosition(member.id),
+    stay: useStay(member.id),
     now: useNow(),
   });
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { billingRoutes } from './billing-routes';
 import { circleRoutes } from './circle-routes';
 import { drivingRoutes } from './driving-routes';
+import { placesRoutes } from './places-routes';
 import { requestRoutes } from './request-routes';
 import { Stack, type Routes } from './routes';
 import { safetyRoutes } from './safety-routes';
@@ -26,6 +27,7 @@ export function CircleNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         {circleRoutes}
         {settingsRoutes}
+        {placesRoutes}
         {requestRoutes}
         {safetyRoutes}
         {billingRoutes}

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import MapGlyph from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
@@ -15,6 +16,7 @@ import { usePalette } from '../theme/palette-context';
 import { SPACE, TYPE } from '../theme/tokens';
 import { ChatRoute } from './chat-routes';
 import { MapRoute } from './circle-routes';
+import { PlacesRoute } from './places-routes';
 import type { TabRoutes } from './routes';
 import { SafetyRoute } from './safety-routes';
 import { SettingsRoute } from './settings-routes';
@@ -53,6 +55,7 @@ export function Tabs(): ReactNode {
           tabBarAccessibilityLabel: unread && `Chat, ${unread} unread`,
         }}
       />
+      <Tab.Screen name="Places" component={PlacesRoute} options={withIcon(MapPin)} />
       <Tab.Screen name="Safety" component={SafetyRoute} options={withIcon(Shield)} />
       <Tab.Screen name="Settings" component={SettingsRoute} options={withIcon(Settings)} />
     </Tab.Navigator>

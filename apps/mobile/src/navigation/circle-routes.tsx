@@ -32,6 +32,7 @@ function MemberRoute({ navigation, route }: RouteProps<'Member'>): ReactNode {
       onBack={navigation.goBack}
       onEditProfile={() => navigation.navigate('Profile')}
       onDrivingReport={() => navigation.navigate('DrivingReport', route.params)}
+      onSubscribe={() => navigation.navigate('Subscription')}
       onFind={() => navigation.navigate('Find', route.params)}
       onHelpNear={() => navigation.navigate('HelpNear', route.params)}
       onRequest={(id) => navigation.navigate('Request', { id })}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { CircleMap } from '../../components/map/CircleMap';
+import { PlaceDiscs } from '../../components/map/PlaceDisc';
 import { useMembers } from '../../hooks/use-circle';
 import { MIN_HEIGHT, SPACE } from '../../theme/tokens';
 import { DragSheet, HANDLE_HEIGHT } from './DragSheet';
@@ -37,6 +38,7 @@ export function FamilyMap({ onMember, onInvite, menu }: FamilyMapProps): ReactNo
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
       <CircleMap frame={frame} bottomInset={restingHeight}>
+        <PlaceDiscs />
         {members.map((member) => (
           <FannedPin key={member.id} member={member} onPress={() => onMember(member.id)} />
         ))}

@@ -7,6 +7,7 @@ import { Inset } from '../../components/Inset';
 import { ReachButtons } from '../../components/ReachButtons';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
 import { useCircle, useMembers } from '../../hooks/use-circle';
 import { usePosition } from '../../hooks/use-position';
 import { DrivingReportRow } from '../driving/DrivingReportRow';
@@ -16,11 +17,13 @@ import { BirthdayRow } from './BirthdayRow';
 import { LostPhoneRow } from './LostPhoneRow';
 import { MemberMap } from './MemberMap';
 import { MemberSummary } from './MemberSummary';
+import { MemberTimeline } from './MemberTimeline';
 
 interface MemberScreenProps {
   memberId: string;
   onBack(): void;
   onEditProfile(): void;
+  onSubscribe(): void;
   onFind(): void;
   onHelpNear(): void;
   onRequest(requestId: string): void;
@@ -50,6 +53,8 @@ function MemberDetail(props: MemberScreenProps & { member: Member }): ReactNode 
           <ReachButtons phone={member.phone} at={position} />
         </Inset>
       )}
+      <MemberTimeline member={member} onSubscribe={props.onSubscribe} />
+      <SectionLabel>Actions</SectionLabel>
       <FindRow member={member} onFind={props.onFind} />
       <Row
         glyph={Hospital}
