@@ -20,7 +20,6 @@ export interface StandInPush extends Push {
 }
 
 export function createStandInPush(network: Network, notifier: Notifier): StandInPush {
-  const http = createHttp(network);
   let hear: ((push: ReceivedPush) => Promise<void>) | undefined;
 
   const push: StandInPush = {
@@ -30,8 +29,8 @@ export function createStandInPush(network: Network, notifier: Notifier): StandIn
 
     async collect() {
       if (!push.address) return;
-      const data = { token: push.address };
-      const replays = Replays.parse(await http({ method: 'post', url: '/v1/dev/pushes', data }));
+      const request = { method: 'post', url: '/v1/dev/pushes', data: { token: push.address } };
+      const replays = Replays.parse(await createHttp(network)(request));
       for (const { ciphertextRef, notification } of replays) {
         if (notification) {
           await notifier.show({

@@ -6,6 +6,7 @@ import { ALERT_RECORD, alertLocation } from './alert-record';
 import type { Alerts } from './alerts';
 
 export const CRASH_COUNTDOWN_MS = 60 * SECOND_MS;
+const ANSWER_OVERDUE_MS = 10 * SECOND_MS;
 const NOTICE_ID = 'crash-prompt';
 
 export interface Crash {
@@ -30,6 +31,7 @@ export function createCrashPrompt(core: Core, alerts: Alerts): CrashPrompt {
   const { clock, stores, deadlines, circles, records, notices, newId } = core;
   const store: CrashPrompt['store'] = stores.saved('crash-prompt', {});
   const deadline = deadlines.define('crash-prompt', () => raise(false));
+  const answerCheck = deadlines.define('crash-answer', (id) => warnIfUnsent(core, id));
   const askForHelp = (): void => raise(true);
 
   function unanswered(): Crash | undefined {
@@ -57,6 +59,7 @@ export function createCrashPrompt(core: Core, alerts: Alerts): CrashPrompt {
     for (const circle of circles.all()) records.cancelHold({ ...hold, circleId: circle.id });
     // With no signal, the server hears of the answer too late.
     alerts.withdraw(crash.id);
+    answerCheck.set(clock.now() + ANSWER_OVERDUE_MS, crash.id);
     stopAsking(undefined);
   }
 
@@ -91,6 +94,17 @@ function holdAlert(core: Core, { id, detectedTs }: Crash): void {
       body: { kind: 'crash_unanswered', ts: detectedTs, location: alertLocation(core, circleId) },
     });
   }
+}
+
+function warnIfUnsent({ outbox, notices }: Core, alertId: string): void {
+  if (!outbox.store.getState().items.some(({ id }) => id === alertId)) return;
+  notices.show({
+    id: 'crash-answer',
+    channel: 'requests',
+    title: "Your answer isn't sent yet",
+    body: "Your circle may still get the crash alert. Call or text them to say you're OK.",
+    destination: { screen: 'Map' },
+  });
 }
 
 function promptNotice(): Notice {
