@@ -3,7 +3,7 @@ import { nameOf } from '../circles/circle';
 import type { Core } from '../core/create-core';
 import type { Notice } from '../ports/notifier';
 import { formatClock } from '../words/format';
-import { isOpen, type Alert, type AlertKey } from './alert';
+import { isMyEmergency, isOpen, type Alert, type AlertKey } from './alert';
 import { alertHeadline, alertStory } from './alert-words';
 import type { Alerts } from './alerts';
 
@@ -21,7 +21,8 @@ export function announceAlerts(core: Core, { list, events, reply }: Alerts): voi
   function announce(key: AlertKey): void {
     const alert = list.find(key);
     if (!alert || alert.isAnnounced) return;
-    if (!twinsOf(alert).some((twin) => twin.isAnnounced)) notices.show(noticeOf(core, alert));
+    const isKnown = isMyEmergency(alert) || twinsOf(alert).some((twin) => twin.isAnnounced);
+    if (!isKnown) notices.show(alertNotice(core, alert));
     list.update(alert, { isAnnounced: true });
   }
 
@@ -42,13 +43,13 @@ export function announceAlerts(core: Core, { list, events, reply }: Alerts): voi
     if (!alert.isAnnounced || twinsOf(alert).some(isOpen)) return;
     notices.cancel(`alert/${alert.id}`);
     const isMyDoing = alert.end?.byId === circles.get(alert.circleId).myId;
-    if (!isMyDoing) notices.show(noticeOf(core, alert));
+    if (!isMyDoing) notices.show(alertNotice(core, alert));
   });
 
   notices.onAction('alert-coming', (destination) => reply(destination, 'coming'));
 }
 
-function noticeOf({ circles, clock }: Core, alert: Alert): Notice {
+export function alertNotice({ circles, clock }: Core, alert: Alert): Notice {
   const { circleId, id } = alert;
   const words = {
     title: alertHeadline(alert, circles.get(circleId)),

@@ -79,3 +79,7 @@ export function locationLine(location: AlertLocation, now: number): string {
       : `Last located ${freshnessLabel(location.ts, now)}`;
   return isVague(location) ? `${age}, within ${formatDistance(location.accuracyM)}` : age;
 }
+
+export function coordinatesOf({ lat, lon }: AlertLocation): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

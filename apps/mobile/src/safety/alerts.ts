@@ -1,6 +1,7 @@
 import { END_OF_TIME } from '@homeport/shared';
 import type { Core } from '../core/create-core';
 import { UserError } from '../core/errors';
+import type { OutboxItem } from '../ws/outbox-item';
 import { isMyEmergency, mayClose, unsentAbout, type Alert, type AlertKey } from './alert';
 import { createAlertList, type AlertList } from './alert-list';
 import { createAlertReader, isNewReply, type AlertReader } from './alert-reader';
@@ -16,11 +17,13 @@ import {
 
 const MAX_WITHDRAWN = 10;
 
+type NewAlert = Omit<AlertBody, 'location'>;
+
 export interface Alerts {
   list: AlertList;
   events: AlertReader['events'];
   /** Sends an alert to every circle that does not have it yet. */
-  raise(id: string, body: Omit<AlertBody, 'location'>): void;
+  raise(id: string, body: NewAlert): void;
   /** After the server has refused the alert, or a reply to it, or its end. */
   retry(id: string): void;
   reply(key: Partial<AlertKey>, reply: Reply): void;
@@ -41,6 +44,8 @@ export function createAlerts(core: Core): Alerts {
   const follow = (): void => setEmergency(core, list.all().some(isMyEmergency));
 
   function end({ circleId, id }: AlertKey, outcome: Outcome): void {
+    // Tried again later, a refused alert would land behind its own end and stay open.
+    refusedAbout(core, { circleId, id }).forEach(outbox.discard);
     const body = { alertId: id, outcome, ts: clock.now() };
     const subject = { id, effect: 'close' } as const;
     records.send(ALERT_END_RECORD, { circleId, body, subject, push: 'high' });
@@ -60,24 +65,11 @@ export function createAlerts(core: Core): Alerts {
   return {
     list,
     events: reader.events,
+    retry: (id) => withId(id).forEach((alert) => sendAgain(core, alert)),
 
     raise(id, body) {
-      for (const { id: circleId, myId: memberId } of circles.all()) {
-        if (list.find({ circleId, id })) continue;
-        const location = alertLocation(core, circleId);
-        const alert = { ...body, location, circleId, id, memberId, isMine: true, replies: {} };
-        sendAlert(core, alert);
-        list.add({ ...alert, isAnnounced: true });
-      }
+      sendToEveryCircle(core, list, { ...body, id });
       follow();
-    },
-
-    retry(id) {
-      for (const alert of withId(id)) {
-        if (alert.sentTs === undefined) sendAlert(core, alert);
-        const unsent = unsentAbout(alert, outbox.store.getState().items);
-        unsent.filter((item) => item.refusal).forEach(outbox.retry);
-      }
     },
 
     reply(key, reply) {
@@ -107,6 +99,25 @@ export function createAlerts(core: Core): Alerts {
       end(alert, 'closed');
     },
   };
+}
+
+function sendToEveryCircle(core: Core, list: AlertList, raised: NewAlert & { id: string }): void {
+  for (const { id: circleId, myId: memberId } of core.circles.all()) {
+    if (list.find({ circleId, id: raised.id })) continue;
+    const location = alertLocation(core, circleId);
+    const alert = { ...raised, location, circleId, memberId, isMine: true, replies: {} };
+    sendAlert(core, alert);
+    list.add({ ...alert, isAnnounced: true });
+  }
+}
+
+function sendAgain(core: Core, alert: Alert): void {
+  if (alert.sentTs === undefined && !alert.end) sendAlert(core, alert);
+  refusedAbout(core, alert).forEach(core.outbox.retry);
+}
+
+function refusedAbout({ outbox }: Core, key: AlertKey): OutboxItem[] {
+  return unsentAbout(key, outbox.store.getState().items).filter((item) => item.refusal);
 }
 
 function sendAlert({ records }: Core, alert: Alert): void {

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@homeport/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Core } from '../core/create-core';
 import type { Notice } from '../ports/notifier';
+import { alertNotice } from './alert-notices';
 import { ALERT_RECORD, alertLocation } from './alert-record';
 import type { Alerts } from './alerts';
 
@@ -50,6 +51,8 @@ export function createCrashPrompt(core: Core, alerts: Alerts): CrashPrompt {
     if (!crash) return;
     alerts.raise(crash.id, { kind: 'crash_unanswered', ts: crash.detectedTs, hasAskedForHelp });
     stopAsking({ ...crash, isRaised: true });
+    const alert = alerts.list.all().find(({ id }) => id === crash.id);
+    if (alert) notices.show(alertNotice(core, alert));
   }
 
   function answerOk(): void {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { alarmsOn, alertsOn } from '../alerts';
+import { alarmsOn, alertsOn, trayTitlesOf } from '../alerts';
 import { crash } from '../drive';
 import { createWorld, near } from '../harness';
 
@@ -86,6 +86,14 @@ describe('the crash prompt', () => {
     await ada.sync();
 
     expect(alertsOn(ada)).toEqual([]);
+  });
+
+  it('gives way to word that the alert is on', async () => {
+    const { cleo } = await afterCleosCrash();
+
+    await waitOutTheMinute();
+
+    await expect.poll(() => trayTitlesOf(cleo)).toEqual(['Your crash alert is on']);
   });
 
   it('sends the alert at once on Need help', async () => {

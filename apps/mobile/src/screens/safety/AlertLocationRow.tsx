@@ -1,12 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Row } from '../../components/Row';
-import { useAnswer } from '../../hooks/use-answer';
-import { useApp } from '../../hooks/use-app';
 import { useNow } from '../../hooks/use-now';
 import type { AlertLocation } from '../../safety/alert-record';
-import { locationLine } from '../../safety/alert-words';
+import { coordinatesOf, locationLine } from '../../safety/alert-words';
+import { useAddress } from './use-address';
 
 interface AlertLocationRowProps {
   location: AlertLocation | undefined;
@@ -15,11 +14,8 @@ interface AlertLocationRowProps {
 
 /** Gives the coordinates too, for reading out to a dispatcher. */
 export function AlertLocationRow({ location, battery }: AlertLocationRowProps): ReactNode {
-  const { gazetteer } = useApp();
+  const address = useAddress(location);
   const now = useNow();
-  const { value: address } = useAnswer(
-    useCallback(async () => location && gazetteer.labelOf(location), [gazetteer, location]),
-  );
 
   if (!location) {
     return (
@@ -31,7 +27,7 @@ export function AlertLocationRow({ location, battery }: AlertLocationRowProps): 
     );
   }
 
-  const coordinates = `${location.lat.toFixed(5)}, ${location.lon.toFixed(5)}`;
+  const coordinates = coordinatesOf(location);
   const facts = locationLine(location, now) + (battery === null ? '' : ` · Battery ${battery}%`);
   return (
     <Row

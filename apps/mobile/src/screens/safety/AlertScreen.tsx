@@ -22,7 +22,7 @@ import { isOpen, lastKnownLocation, type Alert } from '../../safety/alert';
 import { alertHeadline, alertStory } from '../../safety/alert-words';
 import { respondersTo } from '../../safety/responders';
 import { DISCLAIMER } from '../../words/disclaimer';
-import { ALERT_GLYPHS } from './AlertBadge';
+import { AlertHeader } from './AlertHeader';
 import { AlertLocationRow } from './AlertLocationRow';
 import { AlertMap } from './AlertMap';
 import { CloseAlertRow } from './CloseAlertRow';
@@ -81,11 +81,7 @@ function OpenAlert({ alert, onBack, onHelpNear }: AlertScreenProps & { alert: Al
         </>
       }
     >
-      <Banner
-        tone="alarm"
-        glyph={ALERT_GLYPHS[alert.kind]}
-        message={`${alertHeadline(alert, circle)}. ${alertStory(alert, useNow())}`}
-      />
+      <AlertHeader alert={alert} />
       {isOffline && <Banner glyph={CloudOff} message="You're offline, so this isn't updating." />}
       {location && <AlertMap alert={alert} member={member} location={location} />}
       <AlertLocationRow location={location} battery={pin?.battery ?? null} />

@@ -1,11 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { CeremonyScreen } from '../../components/CeremonyScreen';
-import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
-import { UserError } from '../../core/errors';
-import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
 import { useNow } from '../../hooks/use-now';
 import { canLocate } from '../../location/access';
@@ -15,8 +12,10 @@ import { respondersTo, tallyOf } from '../../safety/responders';
 import { DISCLAIMER } from '../../words/disclaimer';
 import { DeliveryStatus } from './DeliveryStatus';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
+import { MarkSafeSheet } from './MarkSafeSheet';
 import { ResponderLines } from './ResponderLines';
 import { useAlerts } from './use-alerts';
+import { WhereYouAre } from './WhereYouAre';
 
 interface StepProps {
   alert: Alert;
@@ -27,7 +26,7 @@ interface StepProps {
   onClose(): void;
 }
 
-/** An alert as its sender sees it. While the app is locked it names no one. */
+/** An alert as its sender sees it. While the app is locked it names no person or place. */
 export function MyAlertScreen(props: { alertId: string; onClose(): void }): ReactNode {
   const { outbox, lock } = useApp();
   const copies = useAlerts().filter(({ id, isMine }) => id === props.alertId && isMine);
@@ -41,44 +40,40 @@ export function MyAlertScreen(props: { alertId: string; onClose(): void }): Reac
 }
 
 function OpenStep({ alert, copies, delivery, isLocked, onClose }: StepProps): ReactNode {
-  const { circles, access, lock, safety } = useApp();
+  const { circles, access } = useApp();
+  const [isEnding, setEnding] = useState(false);
   const responders = respondersTo(copies, useStore(circles.store).circles);
   const hasLeft = copies.some(({ sentTs }) => sentTs !== undefined);
-
-  const markSafe = useAction(async () => {
-    // Anyone may call for help from a locked phone, but only its owner may call it off.
-    if (isLocked && !(await lock.confirmOwner('End your alert'))) {
-      throw new UserError('Unlock to end your alert.');
-    }
-    safety.alerts.markSafe();
-  });
+  const detail = hasLeft ? tallyOf(responders) : 'Call or text someone if you can.';
+  const lead = canLocate(useStore(access.store).grants)
+    ? "You share your live location until you say you're safe."
+    : "Homeport can't use your location, so tell your circle where you are.";
 
   return (
-    <CeremonyScreen
-      isEmergency
-      title={myAlertHeadline(alert)}
-      lead={
-        canLocate(useStore(access.store).grants)
-          ? "You share your live location until you say you're safe."
-          : "Homeport can't use your location, so tell your circle where you are."
-      }
-      onBack={onClose}
-      footer={
-        <>
-          <ErrorText message={markSafe.error} />
-          <Button label="I'm safe" variant="outline" onPress={markSafe.run} />
-          <EmergencyCallButtons variant="filled" />
-        </>
-      }
-    >
-      <DeliveryStatus delivery={delivery} detail={hasLeft ? tallyOf(responders) : undefined}>
-        {delivery === 'failed' && <RetryButton alertId={alert.id} />}
-        {hasLeft && !isLocked && <ResponderLines responders={responders} />}
-      </DeliveryStatus>
-      <Text variant="detail" tone="secondary">
-        {DISCLAIMER}
-      </Text>
-    </CeremonyScreen>
+    <>
+      <CeremonyScreen
+        isEmergency
+        title={myAlertHeadline(alert)}
+        lead={lead}
+        onBack={onClose}
+        footer={
+          <>
+            <Button label="I'm safe" variant="outline" onPress={() => setEnding(true)} />
+            <EmergencyCallButtons variant="filled" />
+          </>
+        }
+      >
+        <DeliveryStatus delivery={delivery} detail={detail}>
+          {delivery === 'failed' && <RetryButton alertId={alert.id} />}
+          {!isLocked && <ResponderLines responders={responders.filter(({ reply }) => reply)} />}
+        </DeliveryStatus>
+        {!isLocked && <WhereYouAre alert={alert} />}
+        <Text variant="detail" tone="secondary">
+          {DISCLAIMER}
+        </Text>
+      </CeremonyScreen>
+      {isEnding && <MarkSafeSheet onClose={() => setEnding(false)} />}
+    </>
   );
 }
 

@@ -13,13 +13,14 @@ async function sosButtonOn(phone) {
 
 /** Ben's phone, locked to a stranger, asking whether he is OK. */
 async function lockedAtTheCrashPrompt() {
-  const [, ben] = await world.circleOf(2);
+  const [ada, ben] = await world.circleOf(2);
   await ben.app.lock.setOn(true);
   ben.ports.authenticator.passes = [];
   ben.app.safety.crashPrompt.open();
   await ben.restart();
   show(ben);
   await screen.findByText('Are you OK?');
+  return { ada };
 }
 
 it('offers the call button after an SOS with no network', async () => {
@@ -70,13 +71,15 @@ it("leads a responder from the map's banner to directions", async () => {
   );
 });
 
-it('names no one over the lock after Need help', async () => {
-  await lockedAtTheCrashPrompt();
-
+it('names no person or place over the lock', async () => {
+  const { ada } = await lockedAtTheCrashPrompt();
   await tap('Need help');
-  await screen.findByText('Sent');
+  await waitFor(() => expect(alertsOn(ada)).toHaveLength(1));
 
-  expect(screen.queryByText(/Ada/)).toBeNull();
+  ada.app.safety.alerts.reply(alertsOn(ada)[0], 'coming');
+  await screen.findByText('Seen by 1 person. 1 is coming.');
+
+  expect(screen.queryAllByText(/Ada|Where you are/)).toEqual([]);
 });
 
 it('lets no stranger end an alert from a locked phone', async () => {
@@ -84,6 +87,7 @@ it('lets no stranger end an alert from a locked phone', async () => {
   await tap('Need help');
 
   await tap("I'm safe");
+  await tap("Yes, I'm safe");
 
   expect(await screen.findByText('Unlock to end your alert.')).toBeOnTheScreen();
 });
