@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { LatLon } from './geo';
+import { distanceM, type LatLon } from './geo';
 
-export const METRES_PER_DEGREE = 111_195;
+const METRES_PER_DEGREE = 111_195;
 
 /** One square of a fixed grid over the world, counted from latitude 0 and longitude 0. */
 export interface Cell {
@@ -61,4 +61,19 @@ export function cellsAround({ lat, lon }: LatLon, reachM: number, sizeDeg: numbe
     for (let column = first.column; column <= last.column; column++) cells.push({ row, column });
   }
   return cells;
+}
+
+export type Measured<Spot> = Spot & { distanceM: number };
+
+/** The spots within reach, nearest first. */
+export function nearestWithin<Spot extends LatLon>(
+  reachM: number,
+  at: LatLon,
+  spots: Spot[],
+): Measured<Spot>[] {
+  return spots
+    .filter((spot) => Math.abs(spot.lat - at.lat) * METRES_PER_DEGREE <= reachM)
+    .map((spot) => ({ ...spot, distanceM: distanceM(at, spot) }))
+    .filter((spot) => spot.distanceM <= reachM)
+    .sort((a, b) => a.distanceM - b.distanceM);
 }

@@ -5,17 +5,16 @@ import type { Database } from './database';
 import { houses, names } from './schema/gazetteer';
 
 const NAMES_CONSIDERED = 200;
-const MAX_MATCHES = 40;
 
 // A rank is a name's weight with these added, so one point is worth ten times the population.
 const WHOLE_NAME_TYPED = 3;
 const EVERY_WORD_IN_NAME = 3;
-const OTHER_NAME_TYPED = 4;
 const HAS_THE_HOUSE = 2;
 const LOST_PER_TENFOLD_DISTANCE = 2.5;
 
 /** From the middle of a cell to its corner. The phone may be anywhere within it. */
 const EQUALLY_NEAR_DEG = 0.36;
+const EQUALLY_FAR_DEG = 10;
 
 /** The best matches first. A street that has a typed number gives that house. */
 export function findMatches(db: Database, phrase: Phrase, near?: LatLon): Promise<SearchMatch[]> {
@@ -58,20 +57,20 @@ export function findMatches(db: Database, phrase: Phrase, near?: LatLon): Promis
     })
     .from(best)
     .leftJoinLateral(house, sql`true`)
-    .orderBy(desc(total), best.name)
-    .limit(MAX_MATCHES);
+    .orderBy(desc(total), best.name);
 }
 
 function scoreOf({ words, matchesName, matchesOtherName }: Phrase): SQL {
   const isOtherName = sql`${names.terms} @@ ${matchesOtherName}::tsquery`;
   const isWholeName = sql`${names.words} <@ ${sql.param(words)}::text[]`;
   const isAllInName = sql`${names.terms} @@ ${matchesName}::tsquery`;
+  // A great city's other names are in daily use, and a small town's are mostly history.
   return sql`${names.weight} + greatest(
     ${pointsIf(isWholeName, WHOLE_NAME_TYPED)} + ${pointsIf(isAllInName, EVERY_WORD_IN_NAME)},
-    ${pointsIf(isOtherName, OTHER_NAME_TYPED)})`;
+    ${pointsIf(isOtherName, sql`(${names.weight} - 1)`)})`;
 }
 
-function pointsIf(condition: SQL, points: number): SQL {
+function pointsIf(condition: SQL, points: number | SQL): SQL {
   return sql`(${condition})::int * ${points}`;
 }
 
@@ -80,5 +79,6 @@ function remotenessFrom(near: LatLon | undefined): SQL {
   const squeeze = Math.cos((near.lat * Math.PI) / 180);
   const degrees = sql`point(${names.lon} * ${squeeze}, ${names.lat})
     <-> point(${near.lon * squeeze}, ${near.lat})`;
-  return sql`${LOST_PER_TENFOLD_DISTANCE} * log(greatest(1, (${degrees}) / ${EQUALLY_NEAR_DEG}))`;
+  const timesFarther = sql`least(${degrees}, ${EQUALLY_FAR_DEG}) / ${EQUALLY_NEAR_DEG}`;
+  return sql`${LOST_PER_TENFOLD_DISTANCE} * log(greatest(1, ${timesFarther}))`;
 }

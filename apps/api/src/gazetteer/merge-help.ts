@@ -56,7 +56,8 @@ function lastDigits(phone: string): string {
 
 function fillIn(site: HelpPlace, other: HelpPlace): void {
   site.name ??= other.name;
-  site.address ??= other.address;
+  if (!site.address || site.address.startsWith('Near '))
+    site.address = other.address ?? site.address;
   site.phone ??= other.phone;
   site.hasEmergencyRoom ??= other.hasEmergencyRoom;
   site.specialty ??= other.specialty;

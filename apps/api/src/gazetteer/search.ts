@@ -1,6 +1,7 @@
 import {
   distanceM,
   HELP_CELL_DEG,
+  MATCHES_SHOWN,
   middleOfCell,
   type SearchMatch,
   type SearchQuery,
@@ -20,7 +21,7 @@ export async function search(db: Database, { text, near }: SearchQuery): Promise
   for (const reading of readingsOf(text)) {
     const phrase = phraseOf(reading);
     const matches = phrase ? await findMatches(db, phrase, middle) : [];
-    if (matches.length > 0) return withoutRepeats(matches);
+    if (matches.length > 0) return bestOf(withoutRepeats(matches));
   }
   return [];
 }
@@ -36,15 +37,26 @@ function readingsOf(text: string): Set<string> {
   return new Set(readings.map((reading) => reading.join(' ').trim()));
 }
 
+/** With all that tie for the last place, since the phone breaks ties by distance. */
+function bestOf(matches: SearchMatch[]): SearchMatch[] {
+  const lastRank = matches[MATCHES_SHOWN - 1]?.rank ?? -Infinity;
+  return matches.filter(({ rank }) => rank >= lastRank);
+}
+
 /** Two sources may know the same place. */
 function withoutRepeats(matches: SearchMatch[]): SearchMatch[] {
   const kept = new Map<string, SearchMatch[]>();
   return matches.filter((match) => {
     const key = [match.kind, ...standardWords(match.name)].join();
     const namesakes = kept.get(key) ?? [];
-    const sameM = match.kind === 'town' ? SAME_TOWN_M : SAME_SITE_M;
-    if (namesakes.some((other) => distanceM(match, other) <= sameM)) return false;
+    if (namesakes.some((other) => isSamePlace(match, other))) return false;
     kept.set(key, [...namesakes, match]);
     return true;
   });
+}
+
+function isSamePlace(match: SearchMatch, namesake: SearchMatch): boolean {
+  const isWide =
+    match.kind === 'town' || (match.kind === 'street' && match.detail === namesake.detail);
+  return distanceM(match, namesake) <= (isWide ? SAME_TOWN_M : SAME_SITE_M);
 }

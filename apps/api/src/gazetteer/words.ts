@@ -1,4 +1,5 @@
 // Names and searches are cut into words by the same rules, so that they meet however each is spelt.
+// Names are stored cut, so a change to these rules calls for importing everything again.
 
 /** Spellings that count as one word. The first stands for them all. */
 const SPELLINGS = `
@@ -7,8 +8,8 @@ const SPELLINGS = `
   cres crescent, cl close, gdns gardens, pkwy parkway, hwy highway, expy expressway, rte route,
   trl trail, aly alley, plz plaza, hts heights, mt mount, ft fort, ctr center centre,
   n north, s south, e east, w west, nw northwest, ne northeast, sw southwest, se southeast,
-  jr junior, univ university, elem elementary, 1st first, 2nd second, 3rd third, 4th fourth,
-  5th fifth, 6th sixth, 7th seventh, 8th eighth, 9th ninth, 10th tenth`;
+  us usa, gb uk, jr junior, univ university, elem elementary, 1st first, 2nd second, 3rd third,
+  4th fourth, 5th fifth, 6th sixth, 7th seventh, 8th eighth, 9th ninth, 10th tenth`;
 
 const SPELLINGS_OF = new Map(
   SPELLINGS.split(',')

@@ -8,6 +8,7 @@ import {
   HELP_CELL_DEG,
   HelpCell,
   HOUR_MS,
+  MATCHES_SHOWN,
   MAX_SEARCH_CHARS,
   Refusal,
   SearchReply,
@@ -21,8 +22,6 @@ import type { Core } from '../core/create-core';
 import { isExpected } from '../core/errors';
 import { createCellCache } from './cell-cache';
 import { labelIn } from './label';
-
-const MATCHES_SHOWN = 6;
 
 /** Names for spots, and spots for names. The server is told a cell, and never the spot. */
 export interface Gazetteer {

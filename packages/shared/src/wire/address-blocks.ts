@@ -1,5 +1,6 @@
-import { boundsOfCell, type Cell } from '../cells';
+import { boundsOfCell, nearestWithin, type Cell } from '../cells';
 import type { LatLon } from '../geo';
+import { LABEL_REACH_M } from './gazetteer';
 
 // A city's cell holds tens of thousands of addresses. It travels as blocks of text, each about
 // 500 m across, so that a phone unpacks only those beside the spot that it is naming.
@@ -41,4 +42,15 @@ export function unpackBlock(block: Cell, text: string): StreetMark[] {
       };
     });
   });
+}
+
+/** The nearest house if one is close enough, or else the nearest street, with no number. */
+export function markNaming(at: LatLon, marks: StreetMark[]): StreetMark | undefined {
+  const inReach = nearestWithin(LABEL_REACH_M.street, at, marks);
+  const house = inReach.find((mark) => mark.number && mark.distanceM <= LABEL_REACH_M.house);
+  return house ?? (inReach[0] && { ...inReach[0], number: '' });
+}
+
+export function addressOfMark({ number, street }: StreetMark): string {
+  return `${number} ${street}`.trim();
 }

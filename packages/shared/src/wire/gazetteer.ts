@@ -85,6 +85,7 @@ export function patchIndexOf(at: LatLon): number {
 }
 
 export const MAX_SEARCH_CHARS = 200;
+export const MATCHES_SHOWN = 6;
 
 export const SearchQuery = z.strictObject({
   text: z.string().max(MAX_SEARCH_CHARS),

@@ -4,7 +4,7 @@ import type { houses, names } from '../../db/schema/gazetteer';
 import { groupsBy, type Group } from '../groups';
 import { termsOf } from '../terms';
 import { plainWords, standardWords } from '../words';
-import { radiusOf, type LocalityOf } from './localities';
+import { radiusOf, type Locality, type LocalityOf } from './localities';
 import type { House, Town } from './region';
 
 export type NameRow = Omit<RowOf<typeof names>, 'id'>;
@@ -41,7 +41,8 @@ export function siteRow(
     lat,
     lon,
     weight: SITE_WEIGHT,
-    words: standardWords(name),
+    // "CVS" is the whole name of a CVS Pharmacy too.
+    words: standardWords(name.replace(/ pharmacy$/i, '')),
     terms: termsOf(name, [kind, address, where].join(' ')),
   };
 }
@@ -63,13 +64,19 @@ export function streetRow(marks: Group<House>, localityOf: LocalityOf): NameRow 
   return {
     kind: 'street',
     name,
-    detail: commonest?.[0] ?? localityOf(middle).label,
+    detail: townLine(localityOf(middle), commonest?.[0]),
     lat: middle.lat,
     lon: middle.lon,
     weight: STREET_WEIGHT,
     words: standardWords(name),
     terms: termsOf(name, [...where].join(' ')),
   };
+}
+
+/** Many villages may share one postal town, each with its own Main Street. */
+function townLine({ town, label }: Locality, postalTown: string | undefined): string {
+  if (!postalTown) return label;
+  return town === '' || town === postalTown ? postalTown : `${label}, ${postalTown}`;
 }
 
 /** A street's id is its position in `streets`. */

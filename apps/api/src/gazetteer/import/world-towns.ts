@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 import { replaceSource, type RowOf, type Source } from '../../db/gazetteer-sources';
 import { names } from '../../db/schema/gazetteer';
 import { townRow } from './search-rows';
+import { US_STATES } from './us-states';
 
 // The package holds GeoNames' own dump, which is read here. Its loader makes a system call for
 // each byte, and throws at the first town that has no feature code.
@@ -58,7 +59,8 @@ async function* townRows(): AsyncGenerator<RowOf<typeof names>> {
       detail: [...state, countries.of(field('country'))].join(', '),
       otherNames: field('otherNames').split(',').filter(isName),
     };
-    yield { id: id++, ...townRow(town, field('country')) };
+    const stateName = field('country') === 'US' ? US_STATES.get(field('state')) : undefined;
+    yield { id: id++, ...townRow(town, `${field('country')} ${stateName ?? ''}`) };
   }
 }
 

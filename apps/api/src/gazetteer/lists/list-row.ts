@@ -89,7 +89,9 @@ export function dateIn(text: string | undefined): string | undefined {
 /** Official lists are often all in capitals. */
 function withoutShouting(text: string | undefined): string | undefined {
   if (text !== text?.toUpperCase()) return text;
-  return text?.replace(/[\p{L}\d]+(['’]S\b)?/gu, (word) =>
-    KEPT_IN_CAPITALS.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
-  );
+  return text
+    ?.replace(/[\p{L}\d]+(['’]S\b)?/gu, (word) =>
+      KEPT_IN_CAPITALS.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+    )
+    .replace(/(?<= )(Of|And|At|For|The)(?= )/g, (word) => word.toLowerCase());
 }

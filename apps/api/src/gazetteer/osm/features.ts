@@ -7,6 +7,7 @@ import type { Tags } from './elements';
 const STREET =
   /^(motorway|trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service|road|track)$/;
 const SCHOOL = /^(school|kindergarten|childcare|college|university)$/;
+const DISTRICT = /^(suburb|quarter|neighbourhood)$/;
 const NOT_A_POLICE_STATION =
   /^(academy|barracks|car_pound|checkpoint|detention|naval_base|offices|range|storage|training_area)$/;
 
@@ -15,6 +16,8 @@ const USUAL_POPULATION = new Map([
   ['city', 100_000],
   ['town', 10_000],
   ['suburb', 5000],
+  ['quarter', 2000],
+  ['neighbourhood', 1000],
   ['village', 500],
   ['hamlet', 50],
 ]);
@@ -114,5 +117,5 @@ function townOf(tags: Tags, at: LatLon): Town | undefined {
   const usual = USUAL_POPULATION.get(tags.place ?? '');
   if (!name || !usual) return undefined;
   const population = /^\d{1,8}$/.test(tags.population ?? '') ? Number(tags.population) : usual;
-  return { name, population, isDistrict: tags.place === 'suburb', ...at };
+  return { name, population, isDistrict: DISTRICT.test(tags.place ?? ''), ...at };
 }
