@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { billingRoutes } from './billing-routes';
 import { circleRoutes } from './circle-routes';
 import { drivingRoutes } from './driving-routes';
+import { helpRoutes } from './help-routes';
 import { placesRoutes } from './places-routes';
 import { requestRoutes } from './request-routes';
 import { Stack, type Routes } from './routes';
@@ -32,6 +33,7 @@ export function CircleNavigator(): ReactNode {
         {safetyRoutes}
         {billingRoutes}
         {drivingRoutes}
+        {helpRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );
