@@ -41,7 +41,12 @@ function MemberRoute({ navigation, route }: RouteProps<'Member'>): ReactNode {
 }
 
 function InviteRoute({ navigation }: RouteProps<'Invite'>): ReactNode {
-  return <InviteScreen onDone={navigation.goBack} />;
+  return (
+    <InviteScreen
+      onDone={navigation.goBack}
+      onSubscribe={() => navigation.navigate('Subscription')}
+    />
+  );
 }
 
 function NewCircleRoute({ navigation }: RouteProps<'NewCircle'>): ReactNode {

@@ -1,4 +1,5 @@
 import { formatCode } from '@homeport/crypto';
+import { TIER_LIMITS } from '@homeport/shared';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -12,17 +13,22 @@ import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
 import { useCircle, useLimits, useMembers } from '../../hooks/use-circle';
 
-export function InviteScreen({ onDone }: { onDone(): void }): ReactNode {
+interface InviteScreenProps {
+  onDone(): void;
+  onSubscribe(): void;
+}
+
+export function InviteScreen(props: InviteScreenProps): ReactNode {
   const members = useMembers();
   const [knownIds] = useState(members.map((member) => member.id));
   const newcomer = members.find((member) => !knownIds.includes(member.id));
-  if (!newcomer) return <InviteCode onDone={onDone} />;
+  if (!newcomer) return <InviteCode {...props} />;
 
   return (
     <CeremonyScreen
       title={`${newcomer.name} has joined`}
       lead="You can now see each other on the map. The next person needs a new code."
-      footer={<Button label="Done" onPress={onDone} />}
+      footer={<Button label="Done" onPress={props.onDone} />}
     >
       <Halo>
         <Avatar person={newcomer} size="large" />
@@ -31,7 +37,7 @@ export function InviteScreen({ onDone }: { onDone(): void }): ReactNode {
   );
 }
 
-function InviteCode({ onDone }: { onDone(): void }): ReactNode {
+function InviteCode({ onDone, onSubscribe }: InviteScreenProps): ReactNode {
   const { invites } = useApp();
   const circle = useCircle();
   const isFull = circle.seats.length >= useLimits().members;
@@ -75,6 +81,13 @@ function InviteCode({ onDone }: { onDone(): void }): ReactNode {
         <Text variant="detail" tone="caution" isCentred>
           This circle is full, so the code works only once there is room.
         </Text>
+      )}
+      {isFull && circle.seats.length < TIER_LIMITS.pro.members && (
+        <Button
+          label={`Make room for ${TIER_LIMITS.pro.members}`}
+          variant="quiet"
+          onPress={onSubscribe}
+        />
       )}
     </CeremonyScreen>
   );

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Eye from 'lucide-react-native/icons/eye';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MapGlyph from 'lucide-react-native/icons/map';
@@ -31,6 +32,11 @@ export function PrivacyScreen({ onBack }: { onBack(): void }): ReactNode {
         glyph={Search}
         title="Your searches and rough area"
         detail="What you type into address search. To name a stop, your phone asks for all the addresses in an area about 5 km (3 miles) wide."
+      />
+      <Row
+        glyph={CreditCard}
+        title="Your circle's subscription"
+        detail="Which member pays, and the store's receipt. It has no name or card number."
       />
 
       <SectionLabel>Good to know</SectionLabel>
