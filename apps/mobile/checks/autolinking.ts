@@ -1,0 +1,32 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { pathOf, reactNative, read } from './project';
+
+interface Autolinked {
+  dependencies: Record<string, { platforms: Record<string, object | null> }>;
+}
+
+interface Lockfile {
+  packages: Record<string, { dev?: boolean }>;
+}
+
+/** A library that only another library depends on is installed, but not linked. */
+export function autolinkingProblems(): string[] {
+  const { dependencies }: Autolinked = JSON.parse(reactNative('config'));
+  return nativeLibraries().flatMap((name) =>
+    ['ios', 'android']
+      .filter((platform) => !dependencies[name]?.platforms[platform])
+      .map((platform) => `${name} is not linked on ${platform}`),
+  );
+}
+
+function nativeLibraries(): string[] {
+  const { packages }: Lockfile = JSON.parse(read('../../package-lock.json'));
+  return Object.entries(packages)
+    .filter(([folder, { dev }]) => !dev && hasPodspec(pathOf('../..', folder)))
+    .map(([folder]) => folder.replace(/.*node_modules\//, ''))
+    .filter((name) => name !== 'react-native');
+}
+
+function hasPodspec(folder: string): boolean {
+  return existsSync(folder) && readdirSync(folder).some((file) => file.endsWith('.podspec'));
+}
