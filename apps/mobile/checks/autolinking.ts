@@ -1,6 +1,9 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { pathOf, reactNative, read } from './project';
 
+/** The slider comes with react-native-nitro-sound, which never imports it. */
+const NOT_TO_LINK = ['react-native', '@react-native-community/slider'];
+
 interface Autolinked {
   dependencies: Record<string, { platforms: Record<string, object | null> }>;
 }
@@ -24,7 +27,7 @@ function nativeLibraries(): string[] {
   return Object.entries(packages)
     .filter(([folder, { dev }]) => !dev && hasPodspec(pathOf('../..', folder)))
     .map(([folder]) => folder.replace(/.*node_modules\//, ''))
-    .filter((name) => name !== 'react-native');
+    .filter((name) => !NOT_TO_LINK.includes(name));
 }
 
 function hasPodspec(folder: string): boolean {

@@ -1,16 +1,19 @@
-import { createNanoEvents } from 'nanoevents';
 import { AppRegistry, AppState, Linking, type AppStateStatus } from 'react-native';
 import type { Lifecycle, Visibility } from '../ports/lifecycle';
 import type { Launching } from './launching';
 import Foreground from './specs/NativeForeground';
 
-export function createNativeLifecycle({ whenStarted, onNewWindow }: Launching): Lifecycle {
-  const links = createNanoEvents<{ opened(url: string): void }>();
+export function createNativeLifecycle({
+  onNewWindow,
+}: Launching): Lifecycle & { showOverLock(isShown: boolean): void } {
+  let hearLink: ((url: string) => void) | undefined;
+  // Handed over while the app starts, so that an SOS link gets in ahead of the lock's prompt.
+  let earlyLink: string | undefined;
 
-  async function deliver(url: string | null | undefined): Promise<void> {
+  function deliver(url: string | null | undefined): void {
     if (!url) return;
-    await whenStarted();
-    links.emit('opened', url);
+    if (hearLink) hearLink(url);
+    else earlyLink = url;
   }
 
   Linking.addEventListener('url', ({ url }) => deliver(url));
@@ -22,8 +25,12 @@ export function createNativeLifecycle({ whenStarted, onNewWindow }: Launching): 
     visibility: () => visibilityOf(AppState.currentState),
     onChange: (listener) =>
       AppState.addEventListener('change', (state) => listener(visibilityOf(state))),
-    onLink: (listener) => links.on('opened', listener),
+    onLink(listener) {
+      hearLink = listener;
+      if (earlyLink) listener(earlyLink);
+    },
     keepRunning: (isWanted) => Foreground?.keepRunning(isWanted),
+    showOverLock: (isShown) => Foreground?.showOverLock(isShown),
   };
 }
 

@@ -32,7 +32,6 @@ import { createNativeWidgets } from './widgets';
 export interface PhonePorts extends Omit<Ports, 'storage'> {
   /** The one port that can fail to open, and so is tried again. */
   openStorage(): Promise<Storage>;
-  widgets: ReturnType<typeof createNativeWidgets>;
 }
 
 /** The real adapter of every port. Call it once: adapters start listening to the phone. */

@@ -3,14 +3,14 @@ import { isMyPhoneLost, membersOf, type Member } from '../circles/circle';
 import { selectedCircle } from '../circles/circle-list';
 import type { Core } from '../core/create-core';
 import { GREY_AFTER_MS } from '../location/freshness';
-import type { WidgetMember, Widgets, WidgetSnapshot } from '../ports/widgets';
+import type { WidgetMember, WidgetSnapshot } from '../ports/widgets';
 import { MEMBER_COLORS } from '../theme/palettes';
 import { initialOf } from '../words/initial';
 
 const BLANK: WidgetSnapshot = { circleName: '', members: [] };
 
 /** Keeps the home screen showing the others in the selected circle. */
-export function keepWidgetsFresh(core: Core & { ports: { widgets: Widgets } }): void {
+export function keepWidgetsFresh(core: Core): void {
   const { ports, events, tasks, circles } = core;
   let shownJson: string | undefined;
 

@@ -8,9 +8,6 @@ import { currentFix } from './current-fix';
 import { trackedFix } from './tracked-fix';
 import { createTracking } from './tracking';
 
-/** Phones miss the edge of a smaller one. It only wakes the app, which judges the place itself. */
-const SMALLEST_GEOFENCE_M = 200;
-
 export function createNativeLocator({ whenStarted }: Launching): Locator {
   const tracking = createTracking();
   let hearFix: ((fix: RawFix) => Promise<void>) | undefined;
@@ -66,7 +63,7 @@ function toGeofence({ id, lat, lon, radiusM }: Region): Geofence {
     identifier: id,
     latitude: lat,
     longitude: lon,
-    radius: Math.max(radiusM, SMALLEST_GEOFENCE_M),
+    radius: radiusM,
     notifyOnEntry: true,
     notifyOnExit: true,
   };

@@ -10,7 +10,6 @@ import { Platform } from 'react-native';
 import { Destination } from '../../notifications/destination';
 import type { Notice, NoticeAction, NoticePress, Notifier } from '../../ports/notifier';
 import type { Launching } from '../launching';
-import Foreground from '../specs/NativeForeground';
 import { stayAwake } from '../stay-awake';
 import { CHANNELS } from './channels';
 import { categoryIdOf, toNotification } from './to-notification';
@@ -20,7 +19,6 @@ const SOONEST_MS = 5 * SECOND_MS;
 
 export function createNativeNotifier({ whenStarted, onNewWindow }: Launching): Notifier {
   let hearPress: ((press: NoticePress) => Promise<void>) | undefined;
-  let fullScreenId: string | undefined;
 
   async function press(notification: Notification | undefined, actionId?: string): Promise<void> {
     const json = notification?.data?.destination;
@@ -40,11 +38,6 @@ export function createNativeNotifier({ whenStarted, onNewWindow }: Launching): N
     if (tap) await press(tap.notification);
   }
 
-  function setFullScreen(id: string | undefined): void {
-    fullScreenId = id;
-    Foreground?.showOverLock(id !== undefined);
-  }
-
   notifee.onForegroundEvent(hear);
   notifee.onBackgroundEvent(hear);
   // iOS holds the tap that launched the app, and delivers it as an event.
@@ -52,7 +45,6 @@ export function createNativeNotifier({ whenStarted, onNewWindow }: Launching): N
 
   return {
     async show(notice) {
-      if (notice.isFullScreen) setFullScreen(notice.id);
       await notifee.displayNotification(await prepare(notice));
     },
 
@@ -65,16 +57,8 @@ export function createNativeNotifier({ whenStarted, onNewWindow }: Launching): N
       });
     },
 
-    cancel(id) {
-      if (id === fullScreenId) setFullScreen(undefined);
-      return notifee.cancelNotification(id);
-    },
-
-    cancelAll() {
-      setFullScreen(undefined);
-      return notifee.cancelAllNotifications();
-    },
-
+    cancel: (id) => notifee.cancelNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
     onPress: (listener) => (hearPress = listener),
   };
 }
@@ -90,6 +74,11 @@ async function addCategory(actions: NoticeAction[]): Promise<void> {
   const id = categoryIdOf(actions);
   const others = (await notifee.getNotificationCategories())
     .filter((category) => category.id !== id)
-    .map((category) => ({ id: category.id, actions: category.actions ?? [] }));
+    .map((category) => ({ id: category.id, actions: (category.actions ?? []).map(plainAction) }));
   await notifee.setNotificationCategories([...others, { id, actions }]);
+}
+
+/** The library reads an action back with `input: false`, which it then takes for a text field. */
+function plainAction({ id, title }: NoticeAction): NoticeAction {
+  return { id, title };
 }

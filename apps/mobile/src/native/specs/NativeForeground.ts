@@ -6,7 +6,7 @@ export interface Spec extends TurboModule {
   /** Keeps the processor on until it has been released as often as acquired. */
   acquireWakeLock(): void;
   releaseWakeLock(): void;
-  /** Lets the app draw over the phone's lock screen, for two minutes at most. */
+  /** Lets the app draw over the phone's lock screen. */
   showOverLock(isShown: boolean): void;
   hideFromSwitcher(isHidden: boolean): void;
 }
