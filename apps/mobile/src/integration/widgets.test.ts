@@ -106,7 +106,7 @@ describe("Android's foreground service", () => {
   it('runs while the phone is in a circle', async () => {
     const [ada] = await world.circleOf(1);
 
-    expect(ada.ports.lifecycle.isKeptRunning).toBe(true);
+    expect(ada.ports.lifecycle.isKeptRunning()).toBe(true);
   });
 
   it('stops when the phone leaves its last circle', async () => {
@@ -114,6 +114,6 @@ describe("Android's foreground service", () => {
 
     await ada.app.membership.leave(ada.circle.id);
 
-    await expect.poll(() => ada.ports.lifecycle.isKeptRunning).toBe(false);
+    await expect.poll(() => ada.ports.lifecycle.isKeptRunning()).toBe(false);
   });
 });
