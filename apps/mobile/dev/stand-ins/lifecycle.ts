@@ -5,11 +5,13 @@ export interface StandInLifecycle extends Lifecycle {
   setVisibility(visibility: Visibility): void;
   openLink(url: string): void;
   isKeptRunning(): boolean;
+  isOverLock(): boolean;
 }
 
 export function createStandInLifecycle(): StandInLifecycle {
   const events = createNanoEvents<{ change(to: Visibility): void; link(url: string): void }>();
   let visibility: Visibility = 'active';
+  let isOverLock = false;
   let isKeptRunning = false;
 
   return {
@@ -18,6 +20,8 @@ export function createStandInLifecycle(): StandInLifecycle {
     onLink: (listener) => events.on('link', listener),
     keepRunning: (isWanted) => (isKeptRunning = isWanted),
     isKeptRunning: () => isKeptRunning,
+    showOverLock: (isShown) => (isOverLock = isShown),
+    isOverLock: () => isOverLock,
     setVisibility(next) {
       visibility = next;
       events.emit('change', next);

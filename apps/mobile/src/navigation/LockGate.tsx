@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Cover } from '../components/Cover';
 import { useApp } from '../hooks/use-app';
@@ -14,15 +14,15 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 /** SOS is the one thing that a locked app offers. Any other destination waits for the unlock. */
 function Locked(): ReactNode {
   const { notices, safety } = useApp();
-  const isLinkedToSos = useStore(notices.pending).destination?.screen === 'Sos';
-  const [isSosOpen, setSosOpen] = useState(() => Boolean(safety.sos.store.getState().countdown));
+  // SOS stays the pending destination while it shows, so that an unlock carries on to it.
+  const isHeadedForSos = useStore(notices.pending).destination?.screen === 'Sos';
+  const [wasCounting, setCounting] = useState(Boolean(safety.sos.store.getState().countdown));
 
-  useEffect(() => {
-    if (!isLinkedToSos) return;
-    setSosOpen(true);
+  function closeSos(): void {
+    setCounting(false);
     notices.pending.setState({ destination: undefined });
-  }, [isLinkedToSos, notices]);
+  }
 
-  if (isSosOpen || isLinkedToSos) return <SosScreen onClose={() => setSosOpen(false)} />;
-  return <LockScreen onSos={() => setSosOpen(true)} />;
+  if (isHeadedForSos || wasCounting) return <SosScreen onClose={closeSos} />;
+  return <LockScreen onSos={() => notices.goTo({ screen: 'Sos' })} />;
 }

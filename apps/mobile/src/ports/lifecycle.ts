@@ -8,4 +8,6 @@ export interface Lifecycle {
   onLink(listener: (url: string) => void): void;
   /** On Android, keeps the socket and timers alive with no window, under a foreground service. */
   keepRunning(isWanted: boolean): void;
+  /** On Android, lets the app draw over the phone's lock screen. */
+  showOverLock(isShown: boolean): void;
 }
