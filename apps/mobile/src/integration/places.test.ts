@@ -153,10 +153,11 @@ describe('missed place events', () => {
     const { ada, ben } = await circleWithSchool();
     ben.goOffline();
     await commute(ben, 2);
-    ada.kill();
+    world.clock.jump(HOUR_MS);
+    await syncAll(ada);
 
     await ben.goOnline();
-    await ada.launch();
+    await ada.sync();
 
     await expect.poll(() => placeTitles(ada)).toEqual(['4 place alerts in Family']);
   });

@@ -17,6 +17,8 @@ export interface DayStop extends Stop {
   beganEarlier: boolean;
   /** Into the next day or, today, until now. */
   goesOn: boolean;
+  /** The member's newest point, if the end of the stop rests on the silence after it. */
+  lastSeenTs?: number;
 }
 
 export interface Day {
@@ -33,6 +35,7 @@ export function dayAround(ts: number): Span {
 
 /** `untilTs` is how long the silence after the last point counts as staying. */
 export function dayFrom(points: Point[], { fromTs, toTs }: Span, untilTs: number): Day {
+  const newestTs = points.at(-1)?.ts ?? 0;
   const stops = findStops(points, untilTs)
     .filter(({ startTs, endTs }) => startTs < toTs && endTs > fromTs)
     .map((stop) => ({
@@ -41,6 +44,7 @@ export function dayFrom(points: Point[], { fromTs, toTs }: Span, untilTs: number
       endTs: Math.min(stop.endTs, toTs),
       beganEarlier: stop.startTs <= fromTs,
       goesOn: stop.endTs >= Math.min(toTs, untilTs),
+      lastSeenTs: newestTs < Math.min(stop.endTs, toTs) ? newestTs : undefined,
     }));
   const ofTheDay = points.filter(({ ts }) => ts >= fromTs && ts < toTs);
   return { stops, paths: pathsThrough(ofTheDay, stops) };

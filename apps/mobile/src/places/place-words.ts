@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Member } from '../circles/circle';
+import { freshnessLabel, isStale } from '../location/freshness';
 import { formatClock } from '../words/format';
 import type { DayStop } from './day';
 import { phoneTimeZone } from './due-times';
@@ -33,7 +34,14 @@ export function formatDay(ts: number, now: number): string {
   });
 }
 
-export function stopTimesLine(stop: DayStop, isToday: boolean): string {
+export function stopTimesLine(stop: DayStop, now: number): string {
+  const { lastSeenTs = now } = stop;
+  const span = spanOf(stop, differenceInCalendarDays(now, stop.startTs) === 0);
+  if (!isStale(lastSeenTs, now)) return span;
+  return `${span} · last seen ${freshnessLabel(lastSeenTs, now)}`;
+}
+
+function spanOf(stop: DayStop, isToday: boolean): string {
   const [arrival, departure] = [formatClock(stop.startTs), formatClock(stop.endTs)];
   if (stop.beganEarlier) return stop.goesOn ? 'All day' : `Until ${departure}`;
   if (stop.goesOn) return `${isToday ? 'Since' : 'From'} ${arrival}`;

@@ -2,11 +2,11 @@ import type { LatLon } from '@homeport/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircleMap } from '../../components/map/CircleMap';
-import { SpotMarker } from '../../components/map/SpotMarker';
 import { useFrame } from '../../components/map/use-frame';
 import { useViews } from '../../hooks/use-app';
 import type { Day } from '../../places/day';
 import { usePalette } from '../../theme/palette-context';
+import { StopMarker } from './StopTag';
 
 interface DayMapProps {
   day: Day;
@@ -27,7 +27,7 @@ export function DayMap({ day: { stops, paths }, alsoShow = [], children }: DayMa
           <Path key={index} points={points} color={action} />
         ))}
         {stops.map((stop, index) => (
-          <SpotMarker key={index} at={stop} sign={`${index + 1}`} label={`Stop ${index + 1}`} />
+          <StopMarker key={index} at={stop} number={index + 1} />
         ))}
         {children}
       </CircleMap>

@@ -8,10 +8,12 @@ import { useDay } from './use-day';
 /** Where a member is, and the way that they came today. */
 export function MemberMap({ member }: { member: Member }): ReactNode {
   const position = usePosition(member.id);
-  const today = useDay(member.id);
+  const { stops, paths } = useDay(member.id);
   if (!position) return null;
+  // The pin marks the stop that is still going on.
+  const ended = stops.filter(({ goesOn }) => !goesOn);
   return (
-    <DayMap day={today} alsoShow={[position]}>
+    <DayMap day={{ stops: ended, paths }} alsoShow={[position]}>
       <MemberPin member={member} />
     </DayMap>
   );

@@ -31,7 +31,7 @@ export function MemberTimeline({ member, onSubscribe }: MemberTimelineProps): Re
       <DayPicker days={days} chosen={dayTs} onChoose={setPicked} onSubscribe={onSubscribe} />
       {!isToday && day.stops.length + day.paths.length > 0 && <DayMap day={day} />}
       {day.stops.map((stop, index) => (
-        <StopRow key={`${dayTs}/${index}`} stop={stop} number={index + 1} isToday={isToday} />
+        <StopRow key={`${dayTs}/${index}`} stop={stop} number={index + 1} />
       ))}
       {day.stops.length === 0 && (
         <Row

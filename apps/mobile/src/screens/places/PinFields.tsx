@@ -3,8 +3,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddressSearch } from '../../components/AddressSearch';
+import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
-import { IconButton } from '../../components/IconButton';
 import { Inset } from '../../components/Inset';
 import { CircleMap } from '../../components/map/CircleMap';
 import { PlaceDisc } from '../../components/map/PlaceDisc';
@@ -15,11 +15,18 @@ import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
 import { useCircle } from '../../hooks/use-circle';
 import { useLabel } from '../../hooks/use-label';
-import { SPACE } from '../../theme/tokens';
+import { usePalette } from '../../theme/palette-context';
+import { RADIUS, SPACE } from '../../theme/tokens';
 import type { FieldsProps } from './fields-props';
 import { RadiusSlider } from './RadiusSlider';
 
 const HERE_FOR_MS = 5 * MINUTE_MS;
+const ZOOM_STEP_M = 175;
+
+/** The map zooms in steps, so that the disc is seen to grow in between. */
+function frameAround(centre: LatLon, radiusM: number): LatLon[] {
+  return edgesOf({ ...centre, radiusM: Math.ceil(radiusM / ZOOM_STEP_M) * ZOOM_STEP_M });
+}
 
 /** Where a place is and how far it reaches. */
 export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
@@ -27,18 +34,18 @@ export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
   const { pin, radiusM, name } = form;
   const circleId = useCircle().id;
   const [start] = useState(() => pin ?? tracker.lastFix() ?? positions.everyone(circleId)[0]);
-  const [frame, setFrame] = useState(() => (start ? edgesOf({ ...start, radiusM }) : []));
+  const [frame, setFrame] = useState(() => (start ? frameAround(start, radiusM) : []));
   const address = useLabel(pin);
 
   function goTo({ lat, lon }: LatLon): void {
     onChange({ pin: { lat, lon } });
-    setFrame(edgesOf({ lat, lon, radiusM }));
+    setFrame(frameAround({ lat, lon }, radiusM));
   }
 
   function resize(metres: number): void {
     if (metres === radiusM) return;
     onChange({ radiusM: metres });
-    if (pin) setFrame(edgesOf({ ...pin, radiusM: metres }));
+    if (pin) setFrame(frameAround(pin, metres));
   }
 
   const locate = useAction(async () => {
@@ -62,15 +69,21 @@ export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
         <CircleMap frame={frame} onPress={(at) => onChange({ pin: at })}>
           {pin && <PlaceDisc place={{ ...pin, radiusM, name: name.trim() }} />}
         </CircleMap>
-        <View style={styles.locate}>
-          <IconButton glyph={LocateFixed} label="Use my location" isFloating onPress={locate.run} />
+        <View style={[styles.locate, { backgroundColor: usePalette().panel }]}>
+          <Button
+            label="Use my location"
+            glyph={LocateFixed}
+            variant="quiet"
+            isBusy={locate.isBusy}
+            onPress={locate.run}
+          />
         </View>
       </View>
       <Inset>
         <ErrorText message={locate.error ?? errors.pin} />
         {!errors.pin && (
           <Text variant="detail" tone="secondary">
-            {locate.isBusy ? 'Finding you…' : hint}
+            {hint}
           </Text>
         )}
         <RadiusSlider radiusM={radiusM} onChange={resize} />
@@ -81,5 +94,5 @@ export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: 240 },
-  locate: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  locate: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, borderRadius: RADIUS.control },
 });

@@ -1,17 +1,16 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { Member } from '../../circles/circle';
 import { Avatar } from '../../components/Avatar';
-import { SpotTag } from '../../components/map/SpotTag';
 import { Row } from '../../components/Row';
 import { useApp } from '../../hooks/use-app';
 import { useCircle, useLimits, useMembers } from '../../hooks/use-circle';
 import type { Place } from '../../places/place';
 import { formatDueTime, whoIsHereLine } from '../../places/place-words';
 import { SPACE } from '../../theme/tokens';
-import { initialOf } from '../../words/initial';
 
 const MAX_AVATARS = 3;
 
@@ -47,7 +46,7 @@ export function PlaceRow({ place, onPress }: { place: Place; onPress(): void }):
 
   return (
     <Row
-      leading={<SpotTag sign={initialOf(place.name)} />}
+      glyph={MapPin}
       title={place.name}
       detail={lines.filter(Boolean).join('\n')}
       trailing={visitors.length > 0 ? avatars : undefined}

@@ -40,7 +40,7 @@ export function PlacesScreen({ onAdd, onEdit, onSubscribe }: PlacesScreenProps):
           body="Save home, school or work, and your circle hears when someone arrives or leaves."
         >
           <Button label="Add home" onPress={() => onAdd('Home')} />
-          <Button label="Add another place" variant="quiet" onPress={onAdd} />
+          <Button label="Add a different place" variant="quiet" onPress={onAdd} />
         </EmptyState>
       </Screen>
     );
@@ -83,4 +83,4 @@ function LimitRow({ limit, onSubscribe }: { limit: number; onSubscribe(): void }
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 220 } });
+const styles = StyleSheet.create({ map: { height: 240 } });
