@@ -19,7 +19,9 @@ const CALM_STOP = [
 /** Plays readings in g, at 100 Hz, just after a fix. */
 function impactAfter(last, readings) {
   let impact;
-  const hear = listenForSpikes((spike) => (impact = addSpike(impact, spike, last)));
+  const hear = listenForSpikes((isAfterFall) => {
+    impact = addSpike(impact, { ts: last.ts, isAfterFall }, last);
+  });
   readings.forEach((g, index) => hear({ ts: last.ts + index * 10, g }));
   return impact;
 }

@@ -2,7 +2,6 @@ import { MINUTE_MS, SECOND_MS } from '@homeport/shared';
 import { isVague, type Fix } from '../location/fix-filter';
 import { slowingMps2 } from './braking';
 import { isStopped } from './drive-rule';
-import type { Spike } from './spikes';
 
 const MOVING_FROM_MPS = 4;
 const JUST_BEFORE_MS = 10 * SECOND_MS;
@@ -12,6 +11,12 @@ const GPS_LAG_MS = 2 * SECOND_MS;
 const COLLAPSE_MPS2 = 7;
 /** Long enough for a phone that the impact switched off to start again. */
 const STALE_AFTER_MS = 10 * MINUTE_MS;
+
+interface Spike {
+  ts: number;
+  /** The phone was in free fall just before, as when it is dropped. */
+  isAfterFall: boolean;
+}
 
 /** A spike in a moving car, which is a crash if the car now stops. */
 export interface Impact extends Spike {

@@ -3,7 +3,7 @@ import type { Core } from '../core/create-core';
 import type { Fix } from '../location/fix-filter';
 import { addSpike, isSilentCrash, judgeImpact, stopDueTs, type Impact } from './crash-rule';
 import type { Drives } from './drives';
-import { listenForSpikes, type Spike } from './spikes';
+import { listenForSpikes } from './spikes';
 
 export interface Crash {
   /** The moment of the impact. */
@@ -28,12 +28,13 @@ export function watchForCrashes(core: Core, drives: Drives): Crashes {
     else ports.accelerometer.stop();
   }
 
-  function takeSpike(spike: Spike): void {
+  function takeSpike(isAfterFall: boolean): void {
+    const spike = { ts: clock.now() - drives.lagMs(), isAfterFall };
     const last = drives.lastFix();
     const impact = last && addSpike(store.getState().impact, spike, last);
     if (!impact) return;
     store.setState({ impact });
-    stopDue.set(stopDueTs(impact));
+    stopDue.set(stopDueTs(impact) + drives.lagMs());
   }
 
   function takeFix(fix: Fix): void {

@@ -9,13 +9,17 @@ interface DriveState {
   /** The circles that were allowed every fix of it, and so may hear of the trip. */
   circleIds: string[];
   phoneUseMs: number;
+  /** How old the latest fix was on arrival. It has the satellites' time, and a phone may run fast. */
+  lagMs: number;
 }
 
-const PARKED: DriveState = { circleIds: [], phoneUseMs: 0 };
+const PARKED: DriveState = { circleIds: [], phoneUseMs: 0, lagMs: 0 };
 
 export interface Drives {
   /** The latest fix that was not vague, while there is a drive. */
   lastFix(): Fix | undefined;
+  /** How far the times of fixes are behind the phone's clock. */
+  lagMs(): number;
 }
 
 /** Follows this phone's drives, tells the tracker of them, and hands each on as a trip. */
@@ -23,10 +27,14 @@ export function followDrives(core: Core, share: (circleId: string, trip: Trip) =
   const { ports, clock, stores, events, tasks, deadlines, circles, consent, tracker } = core;
   const store = stores.saved('drive', PARKED);
   const ending = deadlines.define('drive-ends', () => {
-    endIfOver(clock.now());
-    const { drive } = store.getState();
-    if (drive) ending.set(endDueTs(drive));
+    endIfOver(clock.now() - store.getState().lagMs);
+    planEnding();
   });
+
+  function planEnding(): void {
+    const { drive, lagMs } = store.getState();
+    if (drive) ending.set(endDueTs(drive) + lagMs);
+  }
 
   function endIfOver(now: number): void {
     const { drive, circleIds, phoneUseMs } = store.getState();
@@ -49,11 +57,12 @@ export function followDrives(core: Core, share: (circleId: string, trip: Trip) =
     const isLogged = drive.log.last === fix;
     store.setState({
       drive,
+      lagMs: clock.now() - fix.ts,
       circleIds: audience.filter((id) => !isLogged || consent.mayShare(id, fix.ts)),
     });
     if (drive.detectedTs === fix.ts) tracker.setDriving(true);
     if (before) tasks.run(countPhoneUse(movingMsBetween(before.last, drive.last)));
-    else ending.set(endDueTs(drive));
+    else planEnding();
   }
 
   async function countPhoneUse(movingMs: number): Promise<void> {
@@ -63,5 +72,5 @@ export function followDrives(core: Core, share: (circleId: string, trip: Trip) =
   }
 
   events.on('fix', take);
-  return { lastFix: () => store.getState().drive?.last };
+  return { lastFix: () => store.getState().drive?.last, lagMs: () => store.getState().lagMs };
 }

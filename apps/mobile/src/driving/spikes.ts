@@ -8,20 +8,16 @@ const FALL_FROM_MS = 100;
 /** Long enough for a dropped phone to finish bouncing. */
 const LANDING_MS = 2 * SECOND_MS;
 
-export interface Spike {
-  ts: number;
-  /** The phone was in free fall just before, as when it is dropped. */
-  isAfterFall: boolean;
-}
-
-/** Gives a listener for the accelerometer. It runs 100 times a second, so it builds nothing. */
-export function listenForSpikes(onSpike: (spike: Spike) => void): (sample: Acceleration) => void {
+/** Gives a listener for the accelerometer, which says of each spike whether a free fall led to it. */
+export function listenForSpikes(
+  onSpike: (isAfterFall: boolean) => void,
+): (sample: Acceleration) => void {
   let weightlessSinceTs: number | undefined;
   let fellTs = -Infinity;
 
   return ({ ts, g }) => {
     weightlessSinceTs = g < WEIGHTLESS_BELOW_G ? (weightlessSinceTs ?? ts) : undefined;
     if (weightlessSinceTs !== undefined && ts - weightlessSinceTs >= FALL_FROM_MS) fellTs = ts;
-    if (g >= SPIKE_FROM_G) onSpike({ ts, isAfterFall: ts - fellTs <= LANDING_MS });
+    if (g >= SPIKE_FROM_G) onSpike(ts - fellTs <= LANDING_MS);
   };
 }

@@ -96,6 +96,20 @@ describe('a crash', () => {
     await expect.poll(() => crashes).toHaveLength(1);
   });
 
+  it("is detected on a phone whose clock is 5 min ahead of the satellites'", async () => {
+    const [phone] = await world.circleOf(1);
+    const crashes = crashesOf(phone);
+    const { locator } = phone.ports;
+    const { report } = locator;
+    locator.currentFix = async () => undefined;
+    locator.report = (reading) => report({ ...reading, ts: world.clock.now() - 5 * MINUTE_MS });
+    world.clock.jump(5 * MINUTE_MS);
+
+    await crash(phone);
+
+    expect(crashes).toHaveLength(1);
+  });
+
   it('is not a pothole after which the next fix is late', async () => {
     const phone = await drivingPhone();
     const crashes = crashesOf(phone);
