@@ -8,7 +8,7 @@ export function DrivingControls({ phone }: { phone: PreviewPhone }): ReactNode {
   return (
     <div className="controls">
       {isDriving ? (
-        <button onClick={() => park(phone)}>Park</button>
+        <button onClick={() => park(phone)}>Stop driving</button>
       ) : (
         <button onClick={() => startDriving(phone)}>Start driving</button>
       )}

@@ -49,7 +49,7 @@ function WeekReport(props: DrivingReportScreenProps & { week: Week }): ReactNode
   const { memberId, week, onTrip } = props;
   const trips = useTrips(memberId, week);
   if (trips.length === 0) {
-    const body = 'Drives are noticed by themselves, and show here a few minutes after they end.';
+    const body = 'Each drive shows here by itself, a few minutes after it ends.';
     return <EmptyState glyph={CarFront} title="No drives" body={body} />;
   }
 

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { weekOf } from '../../driving/weekly-report';
@@ -27,27 +28,38 @@ export function WeekStepper({ weeksAgo, onChange }: WeekStepperProps): ReactNode
 
   return (
     <View style={[styles.stepper, { borderColor }]}>
-      <View style={styles.slot}>
-        {hasEarlier && (
-          <IconButton
-            glyph={ChevronLeft}
-            label="Earlier week"
-            onPress={() => onChange(weeksAgo + 1)}
-          />
-        )}
-      </View>
-      <Text role="heading" aria-live="polite" variant="strong" isCentred style={styles.week}>
+      <Text role="heading" aria-live="polite" variant="strong" style={styles.week}>
         {RECENT_WEEKS[weeksAgo] ?? `${formatDate(fromTs)} – ${formatDate(toTs - 1)}`}
       </Text>
-      <View style={styles.slot}>
-        {weeksAgo > 0 && (
-          <IconButton
-            glyph={ChevronRight}
-            label="Later week"
-            onPress={() => onChange(weeksAgo - 1)}
-          />
-        )}
-      </View>
+      <Step
+        glyph={ChevronLeft}
+        label="Earlier week"
+        isPossible={hasEarlier}
+        onPress={() => onChange(weeksAgo + 1)}
+      />
+      <Step
+        glyph={ChevronRight}
+        label="Later week"
+        isPossible={weeksAgo > 0}
+        onPress={() => onChange(weeksAgo - 1)}
+      />
+    </View>
+  );
+}
+
+interface StepProps {
+  glyph: Glyph;
+  label: string;
+  isPossible: boolean;
+  onPress(): void;
+}
+
+function Step({ isPossible, ...button }: StepProps): ReactNode {
+  const { divider } = usePalette();
+  if (isPossible) return <IconButton {...button} />;
+  return (
+    <View style={styles.idle}>
+      <Icon glyph={button.glyph} color={divider} />
     </View>
   );
 }
@@ -56,9 +68,9 @@ const styles = StyleSheet.create({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingLeft: SPACE.lg,
     borderBottomWidth: 1,
   },
-  slot: { width: MIN_HEIGHT.touch },
   week: { flex: 1 },
+  idle: { width: MIN_HEIGHT.touch, alignItems: 'center' },
 });
