@@ -28,6 +28,7 @@ export interface FakeVerifier extends Verifier {
   waiting: number;
   /** What the store knows of a purchase that its receipt does not say, by the purchase's id. */
   news: Map<string, Partial<ReceiptVerdict>>;
+  acknowledgedIds: Set<string>;
 }
 
 export function createFakeVerifier(clock: Clock): FakeVerifier {
@@ -42,6 +43,7 @@ export function createFakeVerifier(clock: Clock): FakeVerifier {
     mood: 'working',
     waiting: 0,
     news: new Map(),
+    acknowledgedIds: new Set(),
 
     async verify(token, signal) {
       if (verifier.mood === 'slow') return sitUntil(signal);
@@ -50,7 +52,8 @@ export function createFakeVerifier(clock: Clock): FakeVerifier {
 
       const known = { ...stated, ...verifier.news.get(stated.id) };
       const { id, replacesId, ...verdict } = asOf(known, clock.now());
-      return { id, replacesId, verdict };
+      const acknowledge = async (): Promise<void> => void verifier.acknowledgedIds.add(id);
+      return { id, replacesId, verdict, acknowledge };
     },
   };
   return verifier;

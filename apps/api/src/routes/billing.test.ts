@@ -111,6 +111,21 @@ describe('a receipt', () => {
 });
 
 describe('a purchase', () => {
+  it('is acknowledged once a circle has it', async () => {
+    const { purchase } = await paidCircle();
+
+    expect(store().acknowledgedIds).toContain(purchase.id);
+  });
+
+  it('is left for the store to refund if it comes second', async () => {
+    const { other } = await paidCircle();
+    const second = newPurchase();
+
+    await other.claim(second);
+
+    expect(store().acknowledgedIds).not.toContain(second.id);
+  });
+
   it('stays with the circle when its payer leaves', async () => {
     const { payer, other } = await paidCircle();
 
