@@ -55,6 +55,16 @@ describe('a transcript', () => {
     expect(numbersIn(transcript)).toEqual(range(0, 51));
   });
 
+  it('does not grow with a long backlog', () => {
+    const history = historyOf(0);
+    const transcript = openTranscript(history, CIRCLE);
+    transcript.follow();
+
+    for (const number of range(0, 500)) history.append(CIRCLE, line(number));
+
+    expect(numbersIn(transcript)).toEqual(range(300, 500));
+  });
+
   it('brings the reactions to an older page with it', () => {
     const history = historyOf(60);
     history.react(CIRCLE, '3', 'ben', '👍');

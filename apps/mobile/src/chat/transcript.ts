@@ -5,6 +5,8 @@ import type { ChatHistory } from './history';
 import type { Reactions } from './reactions';
 
 const PAGE_SIZE = 50;
+/** Past this many, each new entry pushes out an old one. Only scrolling back loads more. */
+const COMFORTABLE_SIZE = 4 * PAGE_SIZE;
 
 export interface Loaded {
   /** The position of the first entry, which is also how many older ones there are. */
@@ -12,7 +14,7 @@ export interface Loaded {
   /** Oldest first. */
   entries: Entry[];
   /** By message id. */
-  reactions: Record<string, Reactions | undefined>;
+  reactions: Record<string, Reactions>;
 }
 
 /** The end of a chat, as far back as someone has scrolled. */
@@ -31,8 +33,12 @@ export function openTranscript(history: ChatHistory, circleId: string): Transcri
   }));
 
   function withReactionsTo(entries: Pick<Entry, 'id'>[]): Loaded['reactions'] {
-    const read = entries.map(({ id }) => [id, history.reactionsTo(circleId, id)]);
-    return { ...store.getState().reactions, ...Object.fromEntries(read) };
+    const byMessage = { ...store.getState().reactions };
+    for (const { id } of entries) {
+      const reactions = history.reactionsTo(circleId, id);
+      if (reactions) byMessage[id] = reactions;
+    }
+    return byMessage;
   }
 
   function loadOlder(): void {
@@ -45,9 +51,11 @@ export function openTranscript(history: ChatHistory, circleId: string): Transcri
 
   function loadNewer(): void {
     const { from, entries } = store.getState();
-    const newer = history.read(circleId, from + entries.length, history.count(circleId));
+    const count = history.count(circleId);
+    const newer = history.read(circleId, from + entries.length, count);
     if (newer.length === 0) return;
-    store.setState({ entries: [...entries, ...newer], reactions: withReactionsTo(newer) });
+    const kept = [...entries, ...newer].slice(-Math.max(entries.length, COMFORTABLE_SIZE));
+    store.setState({ from: count - kept.length, entries: kept, reactions: withReactionsTo(newer) });
   }
 
   function follow(): Cancel {

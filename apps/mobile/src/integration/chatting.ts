@@ -25,3 +25,11 @@ export async function say(phone, ...texts) {
   await phone.settle();
   return ids.at(-1);
 }
+
+export const PLAIN_FILE = /^(RIFF|.PNG\r\n)/;
+export const asText = (bytes) => Buffer.from(bytes).toString('latin1');
+export const plainFilesOn = ({ ports }) =>
+  [...ports.files.contents.values()].filter((file) => PLAIN_FILE.test(asText(file)));
+export const attachmentOn = (phone) => messagesOf(phone).at(-1).message.content.mediaRef;
+export const openOn = async (phone) =>
+  asText(await phone.app.chat.media.open(phone.circle.id, attachmentOn(phone)));

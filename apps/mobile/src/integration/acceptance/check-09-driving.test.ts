@@ -6,6 +6,8 @@ import { createWorld } from '../harness';
 
 const world = createWorld();
 
+const channelsHeardBy = (phone) => phone.ports.notifier.shown.map(({ channel }) => channel);
+
 async function messagedWhileDriving() {
   const [ada, ben] = await world.circleOf(2);
   await startDriving(ben);
@@ -52,5 +54,22 @@ describe('check 9: chat notifications are held while driving', () => {
     world.clock.jump(3.5 * MINUTE_MS);
 
     await expect.poll(() => chatNoticesOf(ben)).toHaveLength(1);
+  });
+
+  it('never holds Pick me up', async () => {
+    const { ada, ben } = await messagedWhileDriving();
+
+    await ada.app.requests.askForPickup(ada.circle.id);
+
+    await expect.poll(() => channelsHeardBy(ben)).toContain('requests');
+  });
+
+  it('never holds an SOS', async () => {
+    const { ada, ben } = await messagedWhileDriving();
+
+    ada.app.safety.sos.startCountdown();
+    ada.app.safety.sos.sendNow();
+
+    await expect.poll(() => channelsHeardBy(ben)).toContain('alerts');
   });
 });

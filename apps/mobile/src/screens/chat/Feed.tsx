@@ -6,8 +6,8 @@ import { IconButton } from '../../components/IconButton';
 import { useCircle } from '../../hooks/use-circle';
 import { SPACE } from '../../theme/tokens';
 import { FeedRow } from './FeedRow';
-import { SystemRow } from './SystemRow';
 import { MessageOverlay, type Overlay } from './MessageOverlay';
+import { SystemRow } from './SystemRow';
 
 const FAR_FROM_LATEST_POINTS = 400;
 /** A new message moves the list only for someone who is already at its end. */
@@ -49,6 +49,7 @@ export function Feed({ items, hasOlder, onLoadOlder, onOpenRequest }: FeedProps)
         initialNumToRender={15}
         windowSize={7}
         maintainVisibleContentPosition={KEEP_PLACE}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onEndReached={onLoadOlder}
         onScroll={({ nativeEvent }) =>

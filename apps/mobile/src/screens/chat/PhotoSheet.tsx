@@ -14,18 +14,22 @@ import { useCircle } from '../../hooks/use-circle';
 import type { PhotoSource, PickedPhoto } from '../../ports/photo-picker';
 import { RADIUS } from '../../theme/tokens';
 
-const REFUSED = "Homeport isn't allowed to use that. You can change this in your phone's settings.";
+const REFUSALS: Record<PhotoSource, string> = {
+  camera: "Allow the camera for Homeport in your phone's settings.",
+  library: "Allow photos for Homeport in your phone's settings.",
+};
 
 export function PhotoSheet({ onClose }: { onClose(): void }): ReactNode {
   const { chat, ports } = useApp();
   const circleId = useCircle().id;
   const [photo, setPhoto] = useState<PickedPhoto & { uri: string }>();
-  const [isRefused, setRefused] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
 
   const pick = useAction(async (source: PhotoSource) => {
+    setRefusal(undefined);
     const picked = await pickPhoto(ports.photoPicker, source);
-    setRefused(picked === 'refused');
-    if (typeof picked !== 'string') setPhoto({ ...picked, uri: photoUri(picked.bytes) });
+    if (picked === 'refused') setRefusal(REFUSALS[source]);
+    else if (picked !== 'cancelled') setPhoto({ ...picked, uri: photoUri(picked.bytes) });
   });
   const send = useAction((chosen: PickedPhoto) => {
     chat.sendPhoto(circleId, chosen);
@@ -40,8 +44,8 @@ export function PhotoSheet({ onClose }: { onClose(): void }): ReactNode {
       onClose={onClose}
       footer={
         <>
-          <ErrorText message={isRefused ? REFUSED : (send.error ?? pick.error)} />
-          {isRefused && <Button label="Open settings" onPress={openSettings.run} />}
+          <ErrorText message={refusal ?? send.error ?? pick.error} />
+          {refusal && <Button label="Open settings" onPress={openSettings.run} />}
           {photo && <Button label="Send photo" onPress={() => send.run(photo)} />}
         </>
       }

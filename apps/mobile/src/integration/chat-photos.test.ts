@@ -1,21 +1,11 @@
-import { DAY_MS, MAX_MEDIA_BYTES, MINUTE_MS, SECOND_MS } from '@homeport/shared';
+import { DAY_MS, MAX_MEDIA_BYTES } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_PHOTO_LOCATION } from '../../dev/samples/photo';
 import { pickPhoto } from '../chat/photo';
-import { messagesOf, say, textsOf } from './chatting';
+import { asText, attachmentOn, openOn, PLAIN_FILE, plainFilesOn, say, textsOf } from './chatting';
 import { createWorld } from './harness';
 
 const world = createWorld();
-
-const PLAIN_FILE = /^(RIFF|.PNG\r\n)/;
-const asText = (bytes) => Buffer.from(bytes).toString('latin1');
-const plainFilesOn = ({ ports }) =>
-  [...ports.files.contents.values()].filter((file) => PLAIN_FILE.test(asText(file)));
-const attachmentOn = (phone) => messagesOf(phone).at(-1).message.content.mediaRef;
-const openOn = async (phone) =>
-  asText(await phone.app.chat.media.open(phone.circle.id, attachmentOn(phone)));
-const toggleOn = (phone) => phone.app.chat.player.toggle(phone.circle.id, attachmentOn(phone));
-const playbackOn = (phone) => phone.app.chat.player.store.getState().playback;
 
 async function sendPhoto({ app, ports, circle, settle }) {
   const photo = await pickPhoto(ports.photoPicker, 'library');
@@ -24,34 +14,12 @@ async function sendPhoto({ app, ports, circle, settle }) {
   return { id, photo: asText(photo.bytes) };
 }
 
-async function record({ app: { chat } }, durationMs) {
-  await chat.recorder.start();
-  world.clock.jump(durationMs);
-  await expect.poll(() => chat.recorder.store.getState().durationMs).toBeGreaterThan(SECOND_MS);
-}
-
-async function sendVoice(phone) {
-  await record(phone, MINUTE_MS);
-  const note = await phone.app.chat.recorder.finish();
-  phone.app.chat.sendVoice(phone.circle.id, note);
-  await phone.settle();
-  return asText(note.sound);
-}
-
 async function circleWithPhoto() {
   const [ada, ben] = await world.circleOf(2);
   await world.subscribe(ada, ben);
   const { photo } = await sendPhoto(ada);
   await ben.sync();
   return { ada, ben, photo };
-}
-
-async function listening() {
-  const [ada, ben] = await world.circleOf(2);
-  await sendVoice(ada);
-  await ben.sync();
-  await toggleOn(ben);
-  return ben;
 }
 
 describe('a photo', () => {
@@ -151,69 +119,5 @@ describe('a photo that the server refuses', () => {
     ada.app.chat.discard(ada.circle.id, id);
 
     expect(ada.ports.storage.keys().join()).not.toContain(mediaId);
-  });
-});
-
-describe('a voice note', () => {
-  it("made offline arrives even if the phone's files are lost meanwhile", async () => {
-    const [ada, ben] = await world.circleOf(2);
-    ada.goOffline();
-    const sound = await sendVoice(ada);
-    ada.ports.files.contents.clear();
-    await ada.restart();
-
-    await ada.goOnline();
-
-    await expect.poll(() => openOn(ben)).toBe(sound);
-  });
-
-  it('turns the microphone off after 2 min', async () => {
-    const [ada] = await world.circleOf(1);
-
-    await record(ada, 2 * MINUTE_MS);
-
-    await expect.poll(ada.ports.microphone.isOn).toBe(false);
-  });
-
-  it('is kept when leaving the app ends the recording', async () => {
-    const [ada] = await world.circleOf(1);
-    await record(ada, 10 * SECOND_MS);
-
-    ada.ports.lifecycle.setVisibility('background');
-
-    await expect.poll(() => ada.app.chat.recorder.store.getState().sound).toBeDefined();
-  });
-
-  it('leaves no plain file after a kill while recording', async () => {
-    const [ada] = await world.circleOf(1);
-    await record(ada, 10 * SECOND_MS);
-
-    await ada.restart();
-
-    expect(plainFilesOn(ada)).toHaveLength(0);
-  });
-
-  it('shows how far it has played', async () => {
-    const ben = await listening();
-
-    world.clock.jump(20 * SECOND_MS);
-
-    await expect.poll(() => playbackOn(ben).positionMs).toBeGreaterThanOrEqual(20 * SECOND_MS);
-  });
-
-  it('leaves no plain file once it has played', async () => {
-    const ben = await listening();
-
-    world.clock.jump(2 * MINUTE_MS);
-
-    await expect.poll(() => plainFilesOn(ben)).toHaveLength(0);
-  });
-
-  it('leaves no plain file after a kill while playing', async () => {
-    const ben = await listening();
-
-    await ben.restart();
-
-    expect(plainFilesOn(ben)).toHaveLength(0);
   });
 });
