@@ -3,9 +3,7 @@ import type { Lifecycle, Visibility } from '../ports/lifecycle';
 import type { Launching } from './launching';
 import Foreground from './specs/NativeForeground';
 
-export function createNativeLifecycle({
-  onNewWindow,
-}: Launching): Lifecycle & { showOverLock(isShown: boolean): void } {
+export function createNativeLifecycle({ onNewWindow }: Launching): Lifecycle {
   let hearLink: ((url: string) => void) | undefined;
   // Handed over while the app starts, so that an SOS link gets in ahead of the lock's prompt.
   let earlyLink: string | undefined;

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@homeport/shared';
 import { AppState } from 'react-native';
 import BackgroundGeolocation, { type Geofence } from 'react-native-background-geolocation';
 import { oneAtATime } from '../../core/one-at-a-time';
@@ -7,6 +8,9 @@ import { stayAwake } from '../stay-awake';
 import { currentFix } from './current-fix';
 import { trackedFix } from './tracked-fix';
 import { createTracking } from './tracking';
+
+/** Long enough for an SOS countdown to end after its sender has left the app. */
+const LINGER_MS = 7 * SECOND_MS;
 
 export function createNativeLocator({ whenStarted }: Launching): Locator {
   const tracking = createTracking();
@@ -37,7 +41,10 @@ export function createNativeLocator({ whenStarted }: Launching): Locator {
   BackgroundGeolocation.onPowerSaveChange(wake);
   BackgroundGeolocation.onConnectivityChange(wake);
   BackgroundGeolocation.onProviderChange(() => wake().then(tracking.renew));
-  AppState.addEventListener('change', (state) => state === 'active' && tracking.renew());
+  AppState.addEventListener('change', async (state) => {
+    if (state === 'active') await tracking.renew();
+    if (state === 'background') await stayAwake(() => linger().then(wake));
+  });
 
   // Once its window is gone, Android sends every event here and none to the listeners above.
   BackgroundGeolocation.registerHeadlessTask(({ name, params }) => {
@@ -56,6 +63,10 @@ export function createNativeLocator({ whenStarted }: Launching): Locator {
     onFix: (listener) => (hearFix = listener),
     onWake: (listener) => (hearWake = listener),
   };
+}
+
+function linger(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, LINGER_MS));
 }
 
 function toGeofence({ id, lat, lon, radiusM }: Region): Geofence {
