@@ -96,6 +96,18 @@ describe('sending an SOS', () => {
     await expect.poll(() => ada.positionOf(ben)).toEqual(near(SCHOOL));
   });
 
+  it('withholds a position from earlier in a pause', async () => {
+    const [ada, ben] = await world.circleOf(2);
+    ben.app.sharing.pause('untilResumed');
+    await ben.moveTo(SCHOOL);
+    ben.ports.locator.reading = undefined;
+    world.clock.jump(3 * MINUTE_MS);
+
+    await sendSos(ben);
+
+    await expect.poll(() => alertsOn(ada)).toMatchObject([{ location: null }]);
+  });
+
   it("lets the GPS rest after I'm safe", async () => {
     const [ada] = await world.circleOf(1);
     await sendSos(ada);

@@ -1,8 +1,10 @@
-import { Id, Timestamp } from '@homeport/shared';
+import { Id, MINUTE_MS, Timestamp } from '@homeport/shared';
 import { z } from 'zod';
 import type { Core } from '../core/create-core';
 import { Point } from '../location/point';
 import { recordKind } from '../ws/record-kind';
+
+const CURRENT_FOR_MS = 2 * MINUTE_MS;
 
 const AlertLocation = Point.pick({ lat: true, lon: true, accuracyM: true, ts: true });
 export type AlertLocation = z.infer<typeof AlertLocation>;
@@ -37,4 +39,11 @@ export function alertLocation({ tracker, consent }: Core, circleId: string): Ale
   const fix = tracker.lastFix();
   if (!fix || !consent.mayShare(circleId, fix.ts)) return null;
   return AlertLocation.safeParse(fix).data ?? null;
+}
+
+/** An SOS or a crash alert ends a pause, so it may say where the phone is now, though not before. */
+export function emergencyLocation(core: Core, circleId: string): AlertLocation | null {
+  const { data: location } = AlertLocation.safeParse(core.tracker.lastFix());
+  const isCurrent = location && core.clock.now() - location.ts <= CURRENT_FOR_MS;
+  return isCurrent ? location : alertLocation(core, circleId);
 }

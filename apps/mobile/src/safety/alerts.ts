@@ -9,7 +9,7 @@ import {
   ALERT_END_RECORD,
   ALERT_RECORD,
   ALERT_REPLY_RECORD,
-  alertLocation,
+  emergencyLocation,
   type AlertBody,
   type Outcome,
   type Reply,
@@ -104,7 +104,7 @@ export function createAlerts(core: Core): Alerts {
 function sendToEveryCircle(core: Core, list: AlertList, raised: NewAlert & { id: string }): void {
   for (const { id: circleId, myId: memberId } of core.circles.all()) {
     if (list.find({ circleId, id: raised.id })) continue;
-    const location = alertLocation(core, circleId);
+    const location = emergencyLocation(core, circleId);
     const alert = { ...raised, location, circleId, memberId, isMine: true, replies: {} };
     sendAlert(core, alert);
     list.add({ ...alert, isAnnounced: true });

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Core } from '../core/create-core';
 import type { Notice } from '../ports/notifier';
 import { alertNotice } from './alert-notices';
-import { ALERT_RECORD, alertLocation } from './alert-record';
+import { ALERT_RECORD, emergencyLocation } from './alert-record';
 import type { Alerts } from './alerts';
 
 export const CRASH_COUNTDOWN_MS = 60 * SECOND_MS;
@@ -94,7 +94,11 @@ function holdAlert(core: Core, { id, detectedTs }: Crash): void {
       circleId,
       id,
       dueTs: detectedTs + CRASH_COUNTDOWN_MS,
-      body: { kind: 'crash_unanswered', ts: detectedTs, location: alertLocation(core, circleId) },
+      body: {
+        kind: 'crash_unanswered',
+        ts: detectedTs,
+        location: emergencyLocation(core, circleId),
+      },
     });
   }
 }

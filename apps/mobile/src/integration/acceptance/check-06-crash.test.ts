@@ -56,6 +56,17 @@ describe('check 6: an unanswered crash prompt alerts the circle', () => {
     await expect.poll(() => alertsOn(ada)[0]?.location).toEqual(near(cleo.ports.locator.reading));
   });
 
+  it('includes the location of a paused phone that was destroyed', async () => {
+    const [ada, ben] = await world.circleOf(2);
+    ben.app.sharing.pause('untilResumed');
+    await crash(ben);
+
+    ben.kill();
+    await waitOutTheMinute();
+
+    await expect.poll(() => alertsOn(ada)[0]?.location).toEqual(near(ben.ports.locator.reading));
+  });
+
   it('alerts once for a destroyed phone when the server restarts meanwhile', async () => {
     const { ada, cleo } = await afterCleosCrash();
     cleo.kill();
