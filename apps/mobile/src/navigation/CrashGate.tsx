@@ -14,6 +14,6 @@ export function CrashGate({ children }: { children: ReactNode }): ReactNode {
 
 function CrashCover({ crash }: { crash: Crash }): ReactNode {
   const { dismiss } = useApp().safety.crashPrompt;
-  if (crash.isRaised) return <MyAlertScreen alertId={crash.id} onClose={dismiss} />;
+  if (crash.isRaised) return <MyAlertScreen isPublic alertId={crash.id} onClose={dismiss} />;
   return <CrashPromptScreen detectedTs={crash.detectedTs} />;
 }

@@ -78,6 +78,7 @@ export function createCrashPrompt(core: Core, alerts: Alerts): CrashPrompt {
   alerts.events.on('arrived', ({ id }) => id === unanswered()?.id && raise(false));
   notices.onAction('crash-ok', answerOk);
   notices.onAction('crash-help', askForHelp);
+  keepOverPhonesLock(core, store);
 
   return {
     store,
@@ -86,6 +87,13 @@ export function createCrashPrompt(core: Core, alerts: Alerts): CrashPrompt {
     askForHelp,
     dismiss: () => store.setState({ crash: unanswered() }),
   };
+}
+
+/** Only while the prompt or its alert covers the app, so that nothing else shows there. */
+function keepOverPhonesLock({ ports, events }: Core, store: CrashPrompt['store']): void {
+  const follow = (): void => ports.lifecycle.showOverLock(store.getState().crash !== undefined);
+  store.subscribe(follow);
+  events.on('started', follow);
 }
 
 function holdAlert(core: Core, { id, detectedTs }: Crash): void {

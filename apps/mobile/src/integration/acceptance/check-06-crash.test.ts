@@ -107,6 +107,18 @@ describe('the crash prompt', () => {
     await expect.poll(() => trayTitlesOf(cleo)).toEqual(['Your crash alert is on']);
   });
 
+  it.each([
+    ['askForHelp', true],
+    ['answerOk', false],
+  ])("after %s, is over the phone's own lock: %s", async (answer, isOverLock) => {
+    const [ada] = await world.circleOf(1);
+    await crash(ada);
+
+    ada.app.safety.crashPrompt[answer]();
+
+    expect(ada.ports.lifecycle.isOverLock()).toBe(isOverLock);
+  });
+
   it('sends the alert at once on Need help', async () => {
     const { ada, cleo } = await afterCleosCrash();
 

@@ -26,12 +26,22 @@ interface StepProps {
   onClose(): void;
 }
 
-/** An alert as its sender sees it. While the app is locked it names no person or place. */
-export function MyAlertScreen(props: { alertId: string; onClose(): void }): ReactNode {
+interface MyAlertScreenProps {
+  alertId: string;
+  /** It may be showing over the phone's own lock screen. */
+  isPublic?: boolean;
+  onClose(): void;
+}
+
+/** An alert as its sender sees it. Over a lock it names no person or place. */
+export function MyAlertScreen(props: MyAlertScreenProps): ReactNode {
   const { outbox, lock } = useApp();
   const copies = useAlerts().filter(({ id, isMine }) => id === props.alertId && isMine);
   const delivery = useStore(outbox.store, ({ items }) => deliveryOf(copies, items));
-  const isLocked = useStore(lock.store, (state) => state.isLocked || state.isVeiled);
+  const isLocked = useStore(
+    lock.store,
+    (state) => props.isPublic || state.isLocked || state.isVeiled,
+  );
 
   const alert = copies.find(isOpen) ?? copies[0];
   if (!alert) return <CeremonyScreen title="This alert has ended" onBack={props.onClose} />;
