@@ -5,7 +5,7 @@ import { addSpike, isSilentCrash, judgeImpact, stopDueTs, type Impact } from './
 import type { Drives } from './drives';
 import { listenForSpikes } from './spikes';
 
-export interface Crash {
+interface Crash {
   /** The moment of the impact. */
   ts: number;
   /** Where the car came to rest or was last seen. It may be from a pause. */

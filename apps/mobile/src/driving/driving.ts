@@ -3,8 +3,6 @@ import { watchForCrashes, type Crashes } from './crashes';
 import { followDrives } from './drives';
 import { createTrips, type Trips } from './trips';
 
-export type { Crash } from './crashes';
-
 /** Notices drives and crashes, during a pause too, and keeps the circle's trips. */
 export interface Driving extends Crashes {
   trips: Trips;
