@@ -215,4 +215,5 @@ CREATE INDEX "points_member_received" ON "points" USING btree ("member_id","rece
 CREATE INDEX "push_jobs_due" ON "push_jobs" USING btree ("priority","due_ts");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_order" ON "records" USING btree ("circle_id","ts");--> statement-breakpoint
 CREATE INDEX "records_standing" ON "records" USING btree ("circle_id","type","ts") WHERE is_standing;--> statement-breakpoint
+CREATE INDEX "records_history" ON "records" USING btree ("circle_id","ts") WHERE "records"."type" in ('place_event', 'trip');--> statement-breakpoint
 CREATE INDEX "subscriptions_recheck" ON "subscriptions" USING btree ("recheck_at");

@@ -7,6 +7,7 @@ import { createQuota } from './auth/quota';
 import { requireToken } from './auth/require-token';
 import { createPointWriter } from './db/point-writer';
 import { deleteExpired } from './jobs/delete-expired';
+import { deleteHistory } from './jobs/delete-history';
 import { recheckReceipts } from './jobs/recheck-receipts';
 import { releaseHolds } from './jobs/release-holds';
 import { runJobs } from './jobs/run-jobs';
@@ -38,7 +39,7 @@ const DEVICE_ROUTES = [
   billingRoutes,
   pushRoutes,
 ];
-const JOBS = [releaseHolds, deleteExpired, recheckReceipts, ...PUSH_JOBS];
+const JOBS = [releaseHolds, deleteExpired, deleteHistory, recheckReceipts, ...PUSH_JOBS];
 
 /** The whole server, not yet listening. */
 export async function createRelay(parts: RelayParts): Promise<Api> {

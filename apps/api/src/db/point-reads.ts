@@ -10,10 +10,8 @@ import type { Caller } from './circle-lock';
 import type { Database, Queryable } from './database';
 import { readRoster, requireSeat } from './rosters';
 import { members } from './schema/circles';
-import { points } from './schema/points';
+import { points, US_PER_MS } from './schema/points';
 import { findSubscription } from './subscriptions';
-
-const US_PER_MS = 1000;
 
 export async function readLatestPoints(
   db: Queryable,

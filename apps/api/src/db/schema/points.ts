@@ -1,6 +1,8 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { ciphertext, epoch } from './columns';
 
+export const US_PER_MS = 1000;
+
 // No foreign key: many members' points share one insert, and one member's leaving must not fail it.
 export const points = pgTable(
   'points',

@@ -1,5 +1,5 @@
-import type { RecordType } from '@homeport/shared';
-import { sql } from 'drizzle-orm';
+import { HISTORY_TYPES, type RecordType } from '@homeport/shared';
+import { inArray, sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { circles } from './circles';
 import { ciphertext, epoch } from './columns';
@@ -25,5 +25,8 @@ export const records = pgTable(
     index('records_standing')
       .on(table.circleId, table.type, table.ts)
       .where(sql`is_standing`),
+    index('records_history')
+      .on(table.circleId, table.ts)
+      .where(inArray(table.type, HISTORY_TYPES).inlineParams()),
   ],
 );
