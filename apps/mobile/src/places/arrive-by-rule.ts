@@ -10,12 +10,16 @@ export function countsAsArrival(seenThereTs: number, dueTs: number): boolean {
   return dueTs - seenThereTs <= ALREADY_THERE_MS;
 }
 
+export function undoesArrival(leftTs: number, dueTs: number): boolean {
+  return dueTs - leftTs > HAS_BEEN_MS;
+}
+
 /** What the awaited member's own phone does with a held alert, given where its last fix was. */
 export function judgeHold(
   { dueTs, isCancelled }: { dueTs: number; isCancelled: boolean },
   side: Side | undefined,
   fixTs: number,
 ): 'cancel' | 'holdAgain' | 'keep' {
-  if (isCancelled) return side === 'outside' && dueTs - fixTs > HAS_BEEN_MS ? 'holdAgain' : 'keep';
+  if (isCancelled) return side === 'outside' && undoesArrival(fixTs, dueTs) ? 'holdAgain' : 'keep';
   return side === 'inside' && countsAsArrival(fixTs, dueTs) ? 'cancel' : 'keep';
 }

@@ -38,7 +38,7 @@ export function stopTimesLine(stop: DayStop, now: number): string {
   const { lastSeenTs = now } = stop;
   const span = spanOf(stop, differenceInCalendarDays(now, stop.startTs) === 0);
   if (!isStale(lastSeenTs, now)) return span;
-  return `${span} · last seen ${freshnessLabel(lastSeenTs, now)}`;
+  return `${span}\nLast seen ${freshnessLabel(lastSeenTs, now)}`;
 }
 
 function spanOf(stop: DayStop, isToday: boolean): string {

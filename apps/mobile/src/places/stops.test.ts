@@ -115,6 +115,12 @@ describe('a day', () => {
     expect(stops).toMatchObject([{ beganEarlier: true, startTs: Date.parse('2027-03-11') }]);
   });
 
+  it('says when a stop that goes on was last confirmed', () => {
+    const { stops } = dayFrom([point(10, 0)], dayAround(0), 5 * HOUR_MS);
+
+    expect(stops).toMatchObject([{ goesOn: true, lastSeenTs: 10 * MINUTE_MS }]);
+  });
+
   it('draws no line across a pause', () => {
     const points = [
       point(0, 0),

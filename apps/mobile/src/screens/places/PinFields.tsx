@@ -35,6 +35,7 @@ export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
   const circleId = useCircle().id;
   const [start] = useState(() => pin ?? tracker.lastFix() ?? positions.everyone(circleId)[0]);
   const [frame, setFrame] = useState(() => (start ? frameAround(start, radiusM) : []));
+  const backgroundColor = usePalette().panel;
   const address = useLabel(pin);
 
   function goTo({ lat, lon }: LatLon): void {
@@ -69,11 +70,11 @@ export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
         <CircleMap frame={frame} onPress={(at) => onChange({ pin: at })}>
           {pin && <PlaceDisc place={{ ...pin, radiusM, name: name.trim() }} />}
         </CircleMap>
-        <View style={[styles.locate, { backgroundColor: usePalette().panel }]}>
+        <View style={[styles.locate, { backgroundColor }]}>
           <Button
             label="Use my location"
             glyph={LocateFixed}
-            variant="quiet"
+            variant="outline"
             isBusy={locate.isBusy}
             onPress={locate.run}
           />
