@@ -16,7 +16,7 @@ import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
 import { useCircle } from '../../hooks/use-circle';
 import { MAX_NOTE_LENGTH } from '../../places/place';
-import { blankForm, formOf, readForm, type PlaceForm } from '../../places/place-form';
+import { blankForm, formOf, readForm } from '../../places/place-form';
 import { ArriveByFields } from './ArriveByFields';
 import type { FieldsProps } from './fields-props';
 import { PinFields } from './PinFields';
