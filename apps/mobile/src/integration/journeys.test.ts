@@ -63,7 +63,7 @@ describe('On my way', () => {
   });
 
   it('is forgotten once fifty newer requests have begun', async () => {
-    const [ada] = await world.circleOf(1);
+    const [ada] = await world.circleOf(2);
     const id = ada.app.requests.headTo(ada.circle.id, 'onmyway', SCHOOL);
     ada.app.requests.arrive(ada.circle.id, id);
 
@@ -126,6 +126,24 @@ describe('Walk with me', () => {
     ben.app.requests[ending](circleId, id);
 
     await expect.poll(() => standingHolds(circleId)).toEqual([]);
+  });
+
+  it('is not reported as timed out by a phone that slept through the arrival', async () => {
+    const { ada, ben, circleId, id } = await benHeadsToSchool('walk');
+    ada.kill();
+    ben.app.requests.arrive(circleId, id);
+    await ben.settle();
+
+    world.clock.jump(3 * HOUR_MS);
+    await ada.launch();
+
+    expect(ada.noticeTitles()).not.toContain("Ben's walk timed out");
+  });
+
+  it('is refused when there is no one to follow it', async () => {
+    const [ada] = await world.circleOf(1);
+
+    expect(() => ada.app.requests.headTo(ada.circle.id, 'walk', SCHOOL)).toThrow('No one else');
   });
 
   it("tells the circle when it times out, though the walker's phone is dead", async () => {

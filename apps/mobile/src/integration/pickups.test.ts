@@ -47,7 +47,7 @@ it('reaches a member who is driving at once', async () => {
 });
 
 it('asks for a high-priority push, even with no fix', async () => {
-  const [ada] = await world.circleOf(1);
+  const [ada] = await world.circleOf(2);
   ada.goOffline();
   ada.ports.locator.reading = undefined;
   world.clock.jump(20 * MINUTE_MS);

@@ -1,7 +1,7 @@
-import { membersOf } from '../circles/circle';
 import type { Core } from '../core/create-core';
 import { UserError } from '../core/errors';
-import { requireLocation, requireUnpaused, type FindOwnSpot } from './own-spot';
+import type { FindOwnSpot } from './own-spot';
+import { requireCompany, requireLocation, requireUnpaused } from './preconditions';
 import { owesAnswer } from './request';
 import type { RequestLog } from './request-log';
 
@@ -35,9 +35,7 @@ export function createCheckIns(core: Core, log: RequestLog, findOwnSpot: FindOwn
       log.open(circleId, { kind: 'checkin', ts: clock.now(), askedIds: [memberId] }),
 
     askEveryone(circleId) {
-      const others = membersOf(circles.get(circleId)).filter(({ isMe }) => !isMe);
-      if (others.length === 0) throw new UserError('No one else is in this circle yet.');
-      const askedIds = others.map(({ id }) => id);
+      const askedIds = requireCompany(core, circleId);
       return log.open(circleId, { kind: 'checkin_all', ts: clock.now(), askedIds });
     },
   };

@@ -9,7 +9,7 @@ export interface Endings {
 
 /** The ways in which a request ends short of arriving: Cancel, a pause, and being forgotten. */
 export function createEndings(core: Core, log: RequestLog): Endings {
-  const { clock, events, deadlines, circles } = core;
+  const { clock, events, deadlines, circles, sync } = core;
   const nextExpiry = deadlines.define('request-expires', expire);
 
   function withdraw(circleId: string, request: Request): void {
@@ -18,12 +18,20 @@ export function createEndings(core: Core, log: RequestLog): Endings {
     if (request.driverId === myId) log.change(circleId, request, 'open');
   }
 
-  function expire(requestId: string): void {
+  function findExpired(circleId: string, requestId: string): Request | undefined {
+    const request = log.all(circleId).find(({ id }) => id === requestId);
+    return request && stateAt(request, clock.now()) === 'expired' ? request : undefined;
+  }
+
+  async function expire(requestId: string): Promise<void> {
     for (const { id: circleId, myId } of circles.all()) {
-      const request = log.all(circleId).find(({ id }) => id === requestId);
-      if (!request || stateAt(request, clock.now()) !== 'expired') continue;
-      if (request.fromId === myId) log.change(circleId, request, 'expired');
-      log.events.emit('expired', circleId, request);
+      const request = findExpired(circleId, requestId);
+      if (!request) continue;
+      const isMine = request.fromId === myId;
+      // A phone that has slept through an arrival must not report that there was none.
+      if (isMine) log.change(circleId, request, 'expired');
+      else await sync.catchUp(circleId);
+      if (isMine || findExpired(circleId, requestId)) log.events.emit('expired', circleId, request);
     }
   }
 

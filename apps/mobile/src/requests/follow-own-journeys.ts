@@ -1,6 +1,6 @@
 import type { Circle } from '../circles/circle';
 import type { Core } from '../core/create-core';
-import type { Fix } from '../location/fix-filter';
+import { isVague, type Fix } from '../location/fix-filter';
 import { targetOf } from './etas';
 import { nextProgress, type Progress } from './progress';
 import { isJourney, takesPart, travellerOf } from './request';
@@ -14,12 +14,14 @@ export function followOwnJourneys(core: Core, log: RequestLog): void {
   function advance({ id: circleId, myId }: Circle, fix: Fix): void {
     const store = progressOf(circleId);
     for (const request of log.active(circleId)) {
-      const target = targetOf(request, positions.latest(circleId, request.fromId));
+      const ownerAt = positions.latest(circleId, request.fromId);
+      const target = targetOf(request, ownerAt);
       if (travellerOf(request) !== myId || !target) continue;
 
       const progress = nextProgress(store.getState()[request.id], fix, target);
       store.setState({ [request.id]: progress });
-      if (progress?.hasArrived) log.change(circleId, request, 'arrived');
+      const isRiderVague = target === ownerAt && isVague(ownerAt);
+      if (progress?.hasArrived && !isRiderVague) log.change(circleId, request, 'arrived');
       else if (progress?.hasSetOff && request.state === 'accepted') {
         log.change(circleId, request, 'enroute');
       }

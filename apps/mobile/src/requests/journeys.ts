@@ -2,7 +2,8 @@ import { SECOND_MS } from '@homeport/shared';
 import { nameOf } from '../circles/circle';
 import type { Core } from '../core/create-core';
 import { UserError } from '../core/errors';
-import { requireLocation, requireUnpaused, type FindOwnSpot } from './own-spot';
+import type { FindOwnSpot } from './own-spot';
+import { requireCompany, requireLocation, requireUnpaused } from './preconditions';
 import type { Request } from './request';
 import type { RequestLog } from './request-log';
 import type { RequestKind, Spot } from './request-records';
@@ -37,7 +38,7 @@ export function createJourneys(core: Core, log: RequestLog, findOwnSpot: FindOwn
 
   return {
     async askForPickup(circleId) {
-      requireUnpaused(core, circleId);
+      requireCompany(core, circleId);
       const spot = await findOwnSpot(circleId, PICKUP_PATIENCE_MS);
       requireUnpaused(core, circleId);
       const earlier = ownOfKind(circleId, 'pickup');
@@ -54,6 +55,7 @@ export function createJourneys(core: Core, log: RequestLog, findOwnSpot: FindOwn
     },
 
     headTo(circleId, kind, { lat, lon, name }) {
+      requireCompany(core, circleId);
       requireUnpaused(core, circleId);
       requireLocation(core);
       const earlier = ownOfKind(circleId, 'onmyway', 'walk');

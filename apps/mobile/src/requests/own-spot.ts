@@ -1,8 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type Clock } from '@homeport/shared';
 import type { Core } from '../core/create-core';
-import { UserError } from '../core/errors';
 import type { Gazetteer } from '../gazetteer/gazetteer';
-import { canLocate } from '../location/access';
 import { isVague, type Fix } from '../location/fix-filter';
 import type { Places } from '../places/places';
 import type { Spot } from './request-records';
@@ -16,16 +14,6 @@ const USUAL_PATIENCE_MS = 6 * SECOND_MS;
  * for a fix, and as long again for an address.
  */
 export type FindOwnSpot = (circleId: string, patienceMs?: number) => Promise<Spot | undefined>;
-
-export function requireUnpaused({ consent }: Core, circleId: string): void {
-  if (!consent.mayShare(circleId)) throw new UserError('Your sharing is paused. Resume it first.');
-}
-
-export function requireLocation({ access }: Core): void {
-  const { grants } = access.store.getState();
-  if (canLocate(grants) && grants.isLocationOn) return;
-  throw new UserError("Homeport can't use your location. Turn it on in your phone's settings.");
-}
 
 function within<Value>(clock: Clock, ms: number, work: Promise<Value>): Promise<Value | undefined> {
   return new Promise((resolve, reject) => {

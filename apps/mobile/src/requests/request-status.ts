@@ -5,10 +5,12 @@ import { isAsk, isFinal, stateAt, type Request } from './request';
 
 const SILENT_AFTER_MS = 2 * MINUTE_MS;
 
-export interface RequestFacts {
+/** Whether the circle has heard of this phone's latest step in a request. */
+export type Delivery = 'sent' | 'sending' | 'offline';
+
+interface RequestFacts {
   request: Request;
-  /** One of this phone's steps of it is still in the outbox. */
-  isUnsent: boolean;
+  delivery: Delivery;
   eta?: Eta;
   /** The time of the traveller's latest point. */
   seenTs?: number;
@@ -22,9 +24,10 @@ export interface RequestStatus {
 
 /** The live line of a card: an ETA, who has answered, or why there is no news. */
 export function requestStatus(facts: RequestFacts): RequestStatus {
-  const { request, isUnsent, eta, seenTs = 0, now } = facts;
+  const { request, delivery, eta, seenTs = 0, now } = facts;
   const state = stateAt(request, now);
-  if (isUnsent) return { text: "Not sent yet. We'll keep trying.", tone: 'caution' };
+  if (delivery === 'sending') return { text: 'Sending…', tone: 'secondary' };
+  if (delivery === 'offline') return { text: "Not sent yet. We'll keep trying.", tone: 'caution' };
   if (isAsk(request)) return askStatus(request, now);
   if (isFinal(state)) {
     const endedTs = state === 'expired' ? request.expiresTs : request.updatedTs;

@@ -99,7 +99,7 @@ describe('an ask to everyone', () => {
 describe("a walk's status", () => {
   const facts = {
     request: after(WALK),
-    isUnsent: false,
+    delivery: 'sent',
     eta: { minutes: 12 },
     seenTs: 9 * MINUTE_MS,
     now: 10 * MINUTE_MS,
@@ -114,7 +114,7 @@ describe("a walk's status", () => {
   });
 
   it('says so while the circle has not been told', () => {
-    expect(requestStatus({ ...facts, isUnsent: true }).text).toBe(
+    expect(requestStatus({ ...facts, delivery: 'offline' }).text).toBe(
       "Not sent yet. We'll keep trying.",
     );
   });

@@ -30,10 +30,11 @@ export function Arrow({ angleDeg }: { angleDeg: number }): ReactNode {
     <Animated.View style={rotation}>
       <Svg width={SIDE} height={SIDE} viewBox="0 0 100 100">
         <Path
-          d="M50 7 79 80 50 65 21 80Z"
-          fill={action}
+          d="M50 90V10M20 40 50 10 80 40"
+          fill="none"
           stroke={action}
-          strokeWidth={6}
+          strokeWidth={14}
+          strokeLinecap="round"
           strokeLinejoin="round"
         />
       </Svg>

@@ -10,7 +10,7 @@ export function Dial({ isLit, children }: { isLit?: boolean; children: ReactNode
   const { action, divider, panel } = usePalette();
   const borderColor = isLit ? action : divider;
   return (
-    <View aria-hidden style={[styles.outer, { borderColor }]}>
+    <View style={[styles.outer, { borderColor }]}>
       <View style={[styles.inner, { borderColor, backgroundColor: isLit ? action : panel }]}>
         {children}
       </View>

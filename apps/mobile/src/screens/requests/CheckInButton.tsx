@@ -1,16 +1,16 @@
 import { SECOND_MS } from '@homeport/shared';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
 import { Button, type ButtonVariant } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/use-action';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useApp } from '../../hooks/use-app';
 import { useCircle } from '../../hooks/use-circle';
-import { useIsUnsent } from './use-requests';
+import { useDelivery } from './use-requests';
 
 const CONFIRM_FOR_MS = 5 * SECOND_MS;
+const OUTCOMES = { sending: 'Sending…', offline: 'Not sent yet', sent: 'Checked in' };
 
 interface CheckInButtonProps {
   variant?: ButtonVariant;
@@ -19,24 +19,22 @@ interface CheckInButtonProps {
 
 /** Checks in with one tap. Its label then says whether the circle has been told. */
 export function CheckInButton({ variant, style }: CheckInButtonProps): ReactNode {
-  const { requests, clock, link } = useApp();
+  const { requests, clock } = useApp();
   const circleId = useCircle().id;
   const [checkInId, setCheckInId] = useState<string>();
   const [isErrorRead, setErrorRead] = useState(false);
-  const isUnsent = useIsUnsent(checkInId);
-  const isOffline = useStore(link.store, ({ status }) => status === 'offline');
+  const delivery = useDelivery(checkInId);
   const checkIn = useAction(async () => {
     setErrorRead(false);
     setCheckInId(await requests.checkIn(circleId));
   });
 
-  const unsentLabel = isOffline ? 'Not sent yet' : 'Sending…';
-  const outcome = checkInId && (isUnsent ? unsentLabel : 'Checked in');
+  const outcome = checkInId && OUTCOMES[delivery];
   useAnnouncement(outcome);
   useEffect(() => {
-    if (!checkInId || isUnsent) return undefined;
+    if (!checkInId || delivery !== 'sent') return undefined;
     return clock.after(CONFIRM_FOR_MS, () => setCheckInId(undefined));
-  }, [checkInId, isUnsent, clock]);
+  }, [checkInId, delivery, clock]);
 
   return (
     <>

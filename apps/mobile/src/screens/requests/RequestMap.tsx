@@ -14,12 +14,15 @@ import { SpotPin } from './SpotPin';
 
 /** Those taking part and where they are headed. It closes in on them with each new ETA. */
 export function RequestMap({ request }: { request: Request }): ReactNode {
-  const etas = useApp().requests.etasOf(useCircle().id);
+  const { id: circleId, myId } = useCircle();
+  const etas = useApp().requests.etasOf(circleId);
   const etaTs = useStore(etas, (byRequest) => byRequest[request.id]?.from.ts);
   const isLive = isActive(request, useNow());
-  const people = useMembers().filter(({ id }) => isLive && takesPart(request, id));
+  // Whoever is deciding whether to go wants to see how far it is.
+  const driverId = request.state === 'open' ? myId : request.driverId;
+  const people = useMembers().filter(({ id }) => isLive && takesPart({ ...request, driverId }, id));
   const ownerAt = usePosition(request.fromId);
-  const driverAt = usePosition(request.driverId ?? request.fromId);
+  const driverAt = usePosition(driverId ?? request.fromId);
   const pinOf = (id: string): LatLon | undefined => (id === request.fromId ? ownerAt : driverAt);
   const pins = people.flatMap(({ id }) => pinOf(id) ?? []);
   const spot = isLive && request.kind === 'pickup' && ownerAt ? undefined : request.spot;

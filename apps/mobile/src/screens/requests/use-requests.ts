@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/use-now';
 import { usePosition } from '../../hooks/use-position';
 import { isActive, travellerOf, type Request } from '../../requests/request';
 import { requestIdOf } from '../../requests/request-log';
-import { requestStatus, type RequestStatus } from '../../requests/request-status';
+import { requestStatus, type Delivery, type RequestStatus } from '../../requests/request-status';
 
 export function useRequest(requestId: string): Request | undefined {
   const store = useApp().requests.storeOf(useCircle().id);
@@ -18,17 +18,21 @@ export function useActiveRequests(): Request[] {
   return requests.filter((request) => isActive(request, now));
 }
 
-/** Whether the circle has yet to hear of this phone's latest step in the request. */
-export function useIsUnsent(requestId: string | undefined): boolean {
-  const store = useApp().requests.storeOf(useCircle().id);
-  return useStore(store, ({ pending }) => pending.some((step) => requestIdOf(step) === requestId));
+export function useDelivery(requestId: string | undefined): Delivery {
+  const { requests, link } = useApp();
+  const isPending = useStore(requests.storeOf(useCircle().id), ({ pending }) =>
+    pending.some((step) => requestIdOf(step) === requestId),
+  );
+  const isOffline = useStore(link.store, ({ status }) => status === 'offline');
+  if (!isPending) return 'sent';
+  return isOffline ? 'offline' : 'sending';
 }
 
 export function useRequestStatus(request: Request): RequestStatus {
   const etas = useApp().requests.etasOf(useCircle().id);
   return requestStatus({
     request,
-    isUnsent: useIsUnsent(request.id),
+    delivery: useDelivery(request.id),
     eta: useStore(etas, (byRequest) => byRequest[request.id]),
     seenTs: usePosition(travellerOf(request) ?? request.fromId)?.ts,
     now: useNow(),
