@@ -43,7 +43,7 @@ it('reaches a member who is driving at once', async () => {
 
   await ben.app.requests.askForPickup(ben.circle.id);
 
-  await expect.poll(ada.noticeTitles).toContain('Ben asked to be picked up');
+  await expect.poll(ada.noticeTitles).toContain('Ben asked for a pickup');
 });
 
 it('asks for a high-priority push, even with no fix', async () => {

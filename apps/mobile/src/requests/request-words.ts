@@ -63,7 +63,7 @@ function pickupTitle(state: RequestState, owner: Someone, driver: Someone): stri
   if (state === 'accepted') return `${driver.subject} will pick ${owner.object} up`;
   if (state === 'enroute') return `${driver.is} on the way to ${owner.object}`;
   if (state === 'arrived') return `${driver.subject} arrived for ${owner.object}`;
-  return endedTitle(state, owner, 'pickup') ?? `${owner.subject} asked to be picked up`;
+  return endedTitle(state, owner, 'pickup') ?? `${owner.subject} asked for a pickup`;
 }
 
 function endedTitle(state: RequestState, owner: Someone, noun: string): string | undefined {
@@ -73,7 +73,7 @@ function endedTitle(state: RequestState, owner: Someone, noun: string): string |
 }
 
 const DEEDS: Record<RequestKind, string> = {
-  pickup: 'asked to be picked up',
+  pickup: 'asked for a pickup',
   onmyway: 'shared a trip',
   walk: 'shared a walk',
   checkin: 'asked for a check-in',

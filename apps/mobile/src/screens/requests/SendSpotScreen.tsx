@@ -1,7 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorText } from '../../components/ErrorText';
 import { Inset } from '../../components/Inset';
 import { CircleMap } from '../../components/map/CircleMap';
@@ -54,7 +56,7 @@ export function SendSpotScreen(props: SendSpotScreenProps): ReactNode {
     >
       <SharingBanners />
       <PermissionBanner />
-      {me && position && (
+      {me && position ? (
         <>
           <View style={styles.map}>
             <CircleMap frame={frame} isStill>
@@ -62,11 +64,13 @@ export function SendSpotScreen(props: SendSpotScreenProps): ReactNode {
             </CircleMap>
           </View>
           <OwnSpotRow />
+          <Inset>
+            <Text tone="secondary">{consequence}</Text>
+          </Inset>
         </>
+      ) : (
+        <EmptyState glyph={MapPinOff} title="You're not on the map" body={consequence} />
       )}
-      <Inset>
-        <Text tone="secondary">{consequence}</Text>
-      </Inset>
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ it("leads from a pickup's card to an ETA for its driver", async () => {
   await syncAll(ada, ben);
   show(ada);
 
-  await tap('Ben asked to be picked up');
+  await tap('Ben asked for a pickup');
   await tap("I'll go");
 
   expect(await screen.findByText('About 1 min away')).toBeOnTheScreen();
