@@ -37,7 +37,7 @@ export function requestStatus(facts: RequestFacts): RequestStatus {
 
   const silentMs = now - Math.max(seenTs, request.updatedTs);
   if (silentMs > SILENT_AFTER_MS) {
-    return { text: `No update for ${formatDuration(silentMs)}`, tone: 'caution' };
+    return { text: `No update for ${Math.floor(silentMs / MINUTE_MS)} min`, tone: 'caution' };
   }
   if (!eta || now - seenTs > SILENT_AFTER_MS) return { text: 'No estimate yet', tone: 'secondary' };
   return { text: `About ${formatDuration(eta.minutes * MINUTE_MS)} away`, tone: 'action' };

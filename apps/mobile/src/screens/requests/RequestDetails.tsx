@@ -23,7 +23,9 @@ export function RequestDetails({ request, contact }: RequestDetailsProps): React
   const circle = useCircle();
   const now = useNow();
   const status = useRequestStatus(request);
-  const target = targetOf(request, usePosition(request.fromId));
+  const ownerAt = usePosition(request.fromId);
+  // Whoever is worried about a walker needs the way to the walker.
+  const target = request.kind === 'walk' && contact ? ownerAt : targetOf(request, ownerAt);
   const title = requestTitle(request, circle, now);
   const isWaitingHere = request.kind === 'pickup' && request.fromId === circle.myId;
   const headedTo = isActive(request, now) && !isWaitingHere ? target : undefined;

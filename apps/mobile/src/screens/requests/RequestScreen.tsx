@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/use-now';
 import { isActive, isAsk, nextMove, takesPart, type Request } from '../../requests/request';
 import { KIND_NAMES } from '../../requests/request-words';
 import { SharingBanners } from '../map/SharingBanners';
+import { AlertBanners } from '../safety/AlertBanners';
 import { AnswerList } from './AnswerList';
 import { RequestButtons } from './RequestButtons';
 import { RequestDetails } from './RequestDetails';
@@ -56,6 +57,7 @@ function KnownRequest(props: RequestScreenProps & { request: Request }): ReactNo
       }
       footer={canAct && <RequestButtons request={request} move={move} />}
     >
+      <AlertBanners />
       {canAct && <SharingBanners />}
       {!isAsk(request) && <RequestMap request={request} />}
       <ScrollView style={!isAsk(request) && styles.underMap}>
