@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { CeremonyScreen } from '../../components/CeremonyScreen';
+import { Halo } from '../../components/Halo';
+import { Mark } from '../../components/Mark';
 import { Text } from '../../components/Text';
 import { VeilScreen } from '../lock/VeilScreen';
 
@@ -19,6 +21,9 @@ export function StartScreen({ hasFailed, onRetry }: StartScreenProps): ReactNode
       footer={<Button label="Try again" onPress={onRetry} />}
     >
       <Text variant="strong">In an emergency, call your local emergency number.</Text>
+      <Halo>
+        <Mark size={76} />
+      </Halo>
     </CeremonyScreen>
   );
 }
