@@ -26,7 +26,7 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactNode {
       {options.map((option) => {
         const isChosen = chosen.includes(option.value);
         return (
-          <View key={option.label} style={[styles.cell, { width: `${99.9 / columns}%` }]}>
+          <View key={String(option.value)} style={[styles.cell, { width: `${99.9 / columns}%` }]}>
             <Pressable
               role={role}
               aria-checked={isChosen}
