@@ -86,8 +86,9 @@ export async function mappedPatchesOf(db: Database, { row, column }: Cell): Prom
 export function listedAreasOver(db: Database, bounds: Bounds): Promise<HelpCell['listed']> {
   const { kind, south, west, north, east } = listedAreas;
   return db
-    .select({ kind, south, west, north, east })
+    .select({ kind, south, west, north, east, credit: sources.credit })
     .from(listedAreas)
+    .innerJoin(sources, eq(sources.id, listedAreas.sourceId))
     .where(
       and(
         lte(south, bounds.north),

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createMemoryStorage } from '../../dev/stand-ins/storage';
 import { OfflineError } from '../core/errors';
+import { createTasks } from '../core/tasks';
 import { createStores } from '../store/stores';
 import { createCellCache } from './cell-cache';
 
@@ -10,7 +11,14 @@ function setUp() {
   const storage = createMemoryStorage();
   const server = { now: 0, isReachable: true, asked: [] };
   const stores = createStores(storage);
-  const cache = createCellCache({ stores, clock: { now: () => server.now } });
+  const clock = {
+    now: () => server.now,
+    after(_, task) {
+      server.keepWaiting = task;
+      return () => undefined;
+    },
+  };
+  const cache = createCellCache({ stores, clock, tasks: createTasks(expect.unreachable) });
 
   const get = (key, chars = 10) =>
     cache.get({
@@ -49,6 +57,17 @@ describe('the cache of cells', () => {
     Object.assign(server, { now: FRESH_FOR_MS, isReachable: false });
 
     expect((await get('home')).madeAt).toBe(0);
+  });
+
+  it('makes do with an old cell when the server is slow', async () => {
+    const { server, get } = setUp();
+    await get('home');
+    server.now = FRESH_FOR_MS;
+
+    const answer = get('home');
+    server.keepWaiting();
+
+    expect((await answer).madeAt).toBe(0);
   });
 
   it('stays near 4 MB on a tour of large cities', async () => {

@@ -1,8 +1,10 @@
+import { SECOND_MS } from '@homeport/shared';
 import type { Base } from '../core/base';
 import { isExpected } from '../core/errors';
 
 const MAX_CELLS = 100;
 const MAX_CHARS = 4_000_000;
+const PATIENCE_MS = 2 * SECOND_MS;
 
 interface Entry {
   key: string;
@@ -17,12 +19,12 @@ export interface CellRequest<Cell> {
 }
 
 export interface CellCache {
-  /** Downloads a cell that is missing or old. If that fails, an old one serves. */
+  /** Downloads a cell that is missing or old. If that fails or is slow, an old one serves. */
   get<Cell>(request: CellRequest<Cell>): Promise<Cell>;
 }
 
 /** Keeps the cells that were last used, up to a fixed size. */
-export function createCellCache({ stores, clock }: Pick<Base, 'stores' | 'clock'>): CellCache {
+export function createCellCache({ stores, clock, tasks }: Base): CellCache {
   const index = stores.saved<{ latestFirst: Entry[] }>('gazetteer', { latestFirst: [] });
   const downloads = new Map<string, Promise<string>>();
 
@@ -56,18 +58,22 @@ export function createCellCache({ stores, clock }: Pick<Base, 'stores' | 'clock'
     return JSON.parse(await json);
   }
 
+  /** On a weak signal no one waits long for a better cell. The download goes on for next time. */
+  function renewOrMakeDo<Cell>(request: CellRequest<Cell>, old: Cell): Promise<Cell> {
+    return new Promise((resolve, reject) => {
+      const cancel = clock.after(PATIENCE_MS, () => resolve(old));
+      const makeDo = (error: unknown): void => (isExpected(error) ? resolve(old) : reject(error));
+      tasks.run(renewOnce(request).then(resolve, makeDo).finally(cancel));
+    });
+  }
+
   return {
     async get<Cell>(request: CellRequest<Cell>) {
       const entry = entries().find(({ key }) => key === request.key);
       const kept = stores.read<Cell>(storageKey(request.key));
       if (entry && entry !== entries()[0]) putFirst(entry);
-      if (entry && kept && clock.now() < entry.freshUntil) return kept;
-      try {
-        return await renewOnce(request);
-      } catch (error) {
-        if (kept && isExpected(error)) return kept;
-        throw error;
-      }
+      if (!entry || !kept) return renewOnce(request);
+      return clock.now() < entry.freshUntil ? kept : renewOrMakeDo(request, kept);
     },
   };
 }

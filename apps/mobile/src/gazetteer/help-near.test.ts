@@ -3,14 +3,21 @@ import { describe, expect, it } from 'vitest';
 import { helpNear } from './help-near';
 
 const HERE = { lat: 38.946, lon: -77.08 };
-const US_HOSPITALS = { kind: 'hospital', south: 20, west: -160, north: 70, east: -60 };
+const US_HOSPITALS = {
+  kind: 'hospital',
+  credit: 'A list',
+  south: 20,
+  west: -160,
+  north: 70,
+  east: -60,
+};
 
 function place(name, km, more = {}) {
   return { kind: 'hospital', name, ...moveBy(HERE, km * 1000, 0), sources: [0], ...more };
 }
 
 function cellWith(places, more = {}) {
-  return { places, sources: [{ credit: 'A map' }], mapped: '1'.repeat(2500), listed: [], ...more };
+  return { places, sources: [{ credit: 'A list' }], mapped: '1'.repeat(2500), listed: [], ...more };
 }
 
 const room = (name, km, more) => place(name, km, { hasEmergencyRoom: true, ...more });
@@ -32,13 +39,19 @@ describe('help near a spot', () => {
       'hospital',
     );
 
-    expect(names(help.emergencyRooms)).toEqual(['County']);
+    expect(help.emergencyRoom.name).toBe('County');
   });
 
-  it('adds a general emergency room when the nearest is for children', () => {
-    const cell = cellWith([room('Little', 1, { specialty: "Children's" }), room('County', 9)]);
+  it('puts a general emergency room before a nearer psychiatric one', () => {
+    const cell = cellWith([room('Institute', 1, { specialty: 'Psychiatric' }), room('County', 9)]);
 
-    expect(names(helpNear(cell, HERE, 'hospital').emergencyRooms)).toEqual(['Little', 'County']);
+    expect(helpNear(cell, HERE, 'hospital').emergencyRoom.name).toBe('County');
+  });
+
+  it('points out a nearer hospital that may have an emergency room', () => {
+    const cell = cellWith([place('Holy Cross', 1), room('County', 60)]);
+
+    expect(helpNear(cell, HERE, 'hospital').nearerUnknown.name).toBe('Holy Cross');
   });
 
   it('never offers a far-off pharmacy', () => {
@@ -72,6 +85,12 @@ describe('help near a spot', () => {
     const cell = cellWith([inNewYork], { mapped: '', listed: [US_HOSPITALS] });
 
     expect(helpNear(cell, toronto, 'hospital')).toBeUndefined();
+  });
+
+  it("is unknown beside an extract that lies in a far-off list's rectangle", () => {
+    const more = { mapped: '', listed: [US_HOSPITALS], sources: [{ credit: 'A map' }] };
+
+    expect(helpNear(cellWith([place('Edge', 30)], more), HERE, 'hospital')).toBeUndefined();
   });
 
   it('dates a source by the oldest place on show', () => {

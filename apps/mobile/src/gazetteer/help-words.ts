@@ -4,7 +4,7 @@ import type { Ports } from '../ports';
 export const HELP_WORDS: Record<HelpKind, { tab: string; one: string; many: string }> = {
   hospital: { tab: 'Hospital', one: 'Hospital', many: 'hospitals' },
   pharmacy: { tab: 'Pharmacy', one: 'Pharmacy', many: 'pharmacies' },
-  fuel: { tab: 'Gas station', one: 'Gas station', many: 'gas stations' },
+  fuel: { tab: 'Gas', one: 'Gas station', many: 'gas stations' },
   police: { tab: 'Police', one: 'Police station', many: 'police stations' },
 };
 

@@ -69,7 +69,7 @@ export const HelpCell = z.object({
   /** A digit for each patch of the cell: 1 where a map extract covers it. Empty if none does. */
   mapped: z.string(),
   /** The areas that lists of one kind of help cover. */
-  listed: z.array(Bounds.extend({ kind: HelpKind })),
+  listed: z.array(Bounds.extend({ kind: HelpKind, credit: z.string() })),
 });
 export type HelpCell = z.infer<typeof HelpCell>;
 

@@ -95,5 +95,11 @@ function progressTo(print: Print): Progress {
 
 function summaryOf({ houses, streets, schools, help }: Region): string {
   const streetNames = new Set(streets.map(({ name }) => name));
-  return `Addresses: ${houses.length}, street names: ${streetNames.size}, schools: ${schools.length}, help places: ${help.length}.`;
+  const counts = [
+    `Addresses: ${houses.length}`,
+    `street names: ${streetNames.size}`,
+    `schools: ${schools.length}`,
+    `help places: ${help.length} (${help.filter(({ phone }) => phone).length} with a phone number)`,
+  ];
+  return `${counts.join(', ')}.`;
 }

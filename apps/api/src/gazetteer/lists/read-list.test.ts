@@ -5,7 +5,7 @@ const HEADER = 'kind,name,lat,lon';
 const STATION = { kind: 'fuel', name: 'Shell', lat: 38.9, lon: -77.1 };
 
 const hospitalWith = (heading, value) =>
-  sitesIn(`kind,lat,lon,${heading}\nhospital,1,2,"${value}"\n`)[0];
+  sitesIn(`kind,lat,lon,${heading},title\nhospital,1,2,"${value}"\n`)[0];
 
 describe('a list as people save it', () => {
   it.each([
@@ -45,6 +45,7 @@ describe('a list that cannot be read', () => {
   it.each([
     ['name,address\nShell,Main Street\n', 'no header row'],
     ['name,lat,lon\nShell,38.9,-77.1\n', '--kind'],
+    ['kind,brand,lat,lon\nfuel,Shell,38.9,-77.1\n', 'no "name" column'],
     [`${HEADER}\nbakery,Bun,38.9,-77.1\n`, 'Row 2: The kind "bakery"'],
     [`${HEADER}\n\nfuel,Shell,,-77.1\n`, 'Row 3: The latitude is missing'],
     [`${HEADER}\nfuel,Shell,-122.4,37.8\n`, 'The latitude "-122.4"'],

@@ -28,6 +28,7 @@ export async function readList(path: string, kind?: HelpKind): Promise<HelpSite[
 
 export function sitesIn(text: string, kind?: HelpKind): HelpSite[] {
   const table = tableIn(text);
+  if (table.positionOf('name') < 0) throw new ImportError('The list has no "name" column.');
   if (!kind && table.positionOf('kind') < 0) {
     throw new ImportError('The list has no "kind" column. Add one, or pass --kind.');
   }

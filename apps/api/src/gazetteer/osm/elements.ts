@@ -5,7 +5,15 @@ import type { LatLon } from '@homeport/shared';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { ImportError } from '../import/region';
 
-export type Tags = Partial<Record<string, string>>;
+/** The tags that are read. Dropping the rest saves much of an import's memory. */
+const KEYS = [
+  ...(['addr:housenumber', 'addr:street', 'addr:place', 'addr:city'] as const),
+  ...(['name', 'ref', 'brand', 'operator', 'phone', 'contact:phone'] as const),
+  ...(['type', 'highway', 'place', 'population', 'amenity', 'access', 'disused'] as const),
+  ...(['healthcare', 'healthcare:speciality', 'emergency', 'police'] as const),
+];
+
+export type Tags = Partial<Record<(typeof KEYS)[number], string>>;
 
 export type OsmElement =
   | { type?: undefined; osmosis_replication_timestamp: number }
@@ -21,7 +29,7 @@ export async function* blocksOf(
   const { size } = await stat(path);
   await requireHeader(path);
   const file = createReadStream(path);
-  const parser = new OSMTransform();
+  const parser = new OSMTransform({ withTags: { node: KEYS, way: KEYS, relation: KEYS } });
   try {
     // The parser throws from inside `write`. In a pipe, that would end the process.
     for await (const chunk of file) {

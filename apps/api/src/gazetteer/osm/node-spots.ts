@@ -6,9 +6,9 @@ export interface NodeSpots {
   get(id: number): LatLon | undefined;
 }
 
-/** Where the wanted nodes are. A Map would take four times the memory, and stops at 16 million. */
-export function createNodeSpots(wanted: number[]): NodeSpots {
-  const ids = Float64Array.from(wanted).sort();
+/** Where the wanted nodes are. A Map would take far more memory, and stops at 16 million. */
+export function createNodeSpots(wanted: number[][]): NodeSpots {
+  const ids = joined(wanted).sort();
   const lats = new Float64Array(ids.length).fill(NaN);
   const lons = new Float64Array(ids.length);
 
@@ -36,4 +36,14 @@ export function createNodeSpots(wanted: number[]): NodeSpots {
       return { lat: Number(lats[index]), lon: Number(lons[index]) };
     },
   };
+}
+
+function joined(lists: number[][]): Float64Array {
+  const all = new Float64Array(lists.reduce((count, list) => count + list.length, 0));
+  let filled = 0;
+  for (const list of lists) {
+    all.set(list, filled);
+    filled += list.length;
+  }
+  return all;
 }

@@ -25,7 +25,7 @@ export async function readExtract(path: string, progress?: Progress): Promise<Re
   const outlines = await readWays(pass, relations);
 
   const region = emptyRegion();
-  const spots = createNodeSpots(outlines.flatMap(({ refs }) => refs));
+  const spots = createNodeSpots(outlines.map(({ refs }) => refs));
   await pass('Reading points', (node) => {
     if (node.type !== 'node') return;
     spots.set(node.id, node);

@@ -12,7 +12,7 @@ import { Inset } from '../../components/Inset';
 import { Loading } from '../../components/Loading';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
-import { helpNear, type NearbyHelp, type NearbyPlace } from '../../gazetteer/help-near';
+import { helpNear, type NearbyHelp } from '../../gazetteer/help-near';
 import { HELP_WORDS, mapsSearchLink, sourceLine } from '../../gazetteer/help-words';
 import { useAction } from '../../hooks/use-action';
 import { useAnswer } from '../../hooks/use-answer';
@@ -56,32 +56,21 @@ export function HelpList({ kind, at }: HelpListProps): ReactNode {
 }
 
 function Found({ help, kind, at }: HelpListProps & { help: NearbyHelp }): ReactNode {
-  const { emergencyRooms, places, sources } = help;
-  const hasRooms = emergencyRooms.length > 0;
-  const lacksGeneralRoom = kind === 'hospital' && emergencyRooms.every((room) => room.specialty);
+  const { emergencyRoom, places, sources } = help;
+  const lacksRoom = kind === 'hospital' && !emergencyRoom;
   return (
     <>
-      {lacksGeneralRoom && (
-        <>
-          <Banner
-            glyph={TriangleAlert}
-            message="Homeport knows of no general emergency room here. Your maps app may."
-          />
-          <Inset>
-            <MapsButton what="Emergency room" at={at} variant="filled" />
-          </Inset>
-        </>
-      )}
-      {hasRooms && <SectionLabel>Nearest emergency room</SectionLabel>}
-      {emergencyRooms.map(toRow)}
-      {hasRooms && places.length > 0 && <SectionLabel>Other hospitals</SectionLabel>}
-      {places.map(toRow)}
+      {kind === 'hospital' && <EmergencyRoom help={help} at={at} />}
+      {emergencyRoom && places.length > 0 && <SectionLabel>Other hospitals</SectionLabel>}
+      {places.map((place) => (
+        <HelpRow key={[place.name, place.lat, place.lon].join()} place={place} />
+      ))}
       <Inset>
         <Text variant="detail" tone="secondary">
           Distances are in a straight line. Places close, and some may be missing, so call ahead if
           you can.
         </Text>
-        {!lacksGeneralRoom && <MapsButton what={HELP_WORDS[kind].one} at={at} variant="outline" />}
+        {!lacksRoom && <MapsButton what={HELP_WORDS[kind].one} at={at} variant="outline" />}
         <Text variant="detail" tone="secondary">
           Data: {sources.map(sourceLine).join('; ')}
         </Text>
@@ -90,8 +79,27 @@ function Found({ help, kind, at }: HelpListProps & { help: NearbyHelp }): ReactN
   );
 }
 
-function toRow(place: NearbyPlace): ReactNode {
-  return <HelpRow key={[place.name, place.lat, place.lon].join()} place={place} />;
+function EmergencyRoom({ help, at }: { help: NearbyHelp; at: LatLon }): ReactNode {
+  const { emergencyRoom, nearerUnknown } = help;
+  if (!emergencyRoom) {
+    const message = 'Homeport knows of no general emergency room here. Your maps app may.';
+    return (
+      <>
+        <Banner glyph={TriangleAlert} message={message} />
+        <Inset>
+          <MapsButton what="Emergency room" at={at} variant="filled" />
+        </Inset>
+      </>
+    );
+  }
+  const doubt = `${nearerUnknown?.name ?? 'A hospital below'} is closer, and may have an emergency room too.`;
+  return (
+    <>
+      {nearerUnknown && <Banner glyph={TriangleAlert} message={doubt} />}
+      <SectionLabel>Nearest known emergency room</SectionLabel>
+      <HelpRow place={emergencyRoom} />
+    </>
+  );
 }
 
 function MapsButton(props: { what: string; at: LatLon; variant: ButtonVariant }): ReactNode {
