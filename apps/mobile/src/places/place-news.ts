@@ -7,7 +7,7 @@ const FRESH_FOR_MS = 5 * MINUTE_MS;
 const BURST_MS = 5 * SECOND_MS;
 const MAX_SUMMARY_LINES = 30;
 
-export interface News {
+interface News {
   /** News replaces earlier news with the same id. */
   id: string;
   memberId: string;

@@ -7,31 +7,32 @@ import { usePalette } from '../../theme/palette-context';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { Text } from '../Text';
 
-const SIZE = { width: 112, height: 32 };
 const DOT = SPACE.sm;
-const ANCHOR = { x: SIZE.width / 2, y: DOT / 2 };
+const BARE = { width: DOT, height: DOT, anchor: { x: DOT / 2, y: DOT / 2 } };
+const NAMED = { width: 112, height: 32, anchor: { x: 56, y: DOT / 2 } };
 
 interface PlaceDiscProps {
-  place: Pick<Place, 'name' | 'lat' | 'lon' | 'radiusM'>;
+  /** Leave the name out where the map takes taps, because a marker swallows them. */
+  place: Pick<Place, 'lat' | 'lon' | 'radiusM'> & { name?: string };
 }
 
 /** The name hangs below the centre, because the pin of whoever is there stands above it. */
 export function PlaceDisc({ place }: PlaceDiscProps): ReactNode {
   const { Disc, Marker } = useViews().map;
   const backgroundColor = usePalette().action;
-  const label = `${place.name} on the map`;
+  const label = `${place.name ?? 'The place'} on the map`;
   return (
     <>
       <Disc centre={place} radiusM={place.radiusM} color={backgroundColor} />
       <Marker
         at={place}
-        {...SIZE}
-        anchor={ANCHOR}
+        {...(place.name ? NAMED : BARE)}
+
         label={label}
         drawingKey={label + backgroundColor}
       >
         <View style={[styles.dot, { backgroundColor }]} />
-        {place.name !== '' && (
+        {place.name !== undefined && (
           <View style={[styles.name, { backgroundColor }]}>
             <Text variant="tag" tone="onAction" allowFontScaling={false} numberOfLines={1}>
               {place.name}
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
   dot: { alignSelf: 'center', width: DOT, height: DOT, borderRadius: DOT / 2 },
   name: {
     alignSelf: 'center',
-    maxWidth: SIZE.width,
+    maxWidth: NAMED.width,
     marginTop: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.badge,

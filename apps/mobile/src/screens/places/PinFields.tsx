@@ -31,7 +31,7 @@ function frameAround(centre: LatLon, radiusM: number): LatLon[] {
 /** Where a place is and how far it reaches. */
 export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
   const { clock, tracker, positions } = useApp();
-  const { pin, radiusM, name } = form;
+  const { pin, radiusM } = form;
   const circleId = useCircle().id;
   const [start] = useState(() => pin ?? tracker.lastFix() ?? positions.everyone(circleId)[0]);
   const [frame, setFrame] = useState(() => (start ? frameAround(start, radiusM) : []));
@@ -68,7 +68,7 @@ export function PinFields({ form, errors, onChange }: FieldsProps): ReactNode {
       <AddressSearch near={start} onChoose={goTo} />
       <View style={styles.map}>
         <CircleMap frame={frame} onPress={(at) => onChange({ pin: at })}>
-          {pin && <PlaceDisc place={{ ...pin, radiusM, name: name.trim() }} />}
+          {pin && <PlaceDisc place={{ ...pin, radiusM }} />}
         </CircleMap>
         <View style={[styles.locate, { backgroundColor }]}>
           <Button
