@@ -9,6 +9,7 @@ const ED25519_PUBLIC = hex.decode('302a300506032b6570032100');
 
 const GCM = { authTagLength: TAG_BYTES };
 const SCRYPT_MAX_MEMORY_BYTES = 256 * 1024 * 1024;
+const MAX_REMEMBERED_KEYS = 200;
 
 interface Cipher {
   setAAD(data: Uint8Array): unknown;
@@ -68,9 +69,9 @@ export function nodeStylePrimitives<Key extends KeyObject, Buffer>(
     return new Uint8Array(der).slice(-KEY_BYTES);
   }
 
-  // Importing a key costs more than using it, and points come in runs from one member.
-  const signingKey = rememberingLast((raw) => privateKey(ED25519_PRIVATE, raw));
-  const verifyingKey = rememberingLast((raw) => publicKey(ED25519_PUBLIC, raw));
+  // Importing a key costs as much as using it.
+  const signingKey = remembering((raw) => privateKey(ED25519_PRIVATE, raw));
+  const verifyingKey = remembering((raw) => publicKey(ED25519_PUBLIC, raw));
 
   return {
     randomBytes: (length) => new Uint8Array(crypto.randomBytes(length)),
@@ -117,11 +118,13 @@ export function nodeStylePrimitives<Key extends KeyObject, Buffer>(
   };
 }
 
-function rememberingLast<Key>(importKey: (raw: Uint8Array) => Key): (raw: Uint8Array) => Key {
-  let last: { name: string; key: Key } | undefined;
+function remembering<Key>(importKey: (raw: Uint8Array) => Key): (raw: Uint8Array) => Key {
+  const keys = new Map<string, Key>();
   return (raw) => {
+    if (keys.size > MAX_REMEMBERED_KEYS) keys.clear();
     const name = hex.encode(raw);
-    if (last?.name !== name) last = { name, key: importKey(raw) };
-    return last.key;
+    const key = keys.get(name) ?? importKey(raw);
+    keys.set(name, key);
+    return key;
   };
 }
