@@ -33,7 +33,8 @@ export function createChat(core: Core, lock: Lock): Chat {
 
   records.on(MESSAGE_RECORD, ({ circleId, id, ts, senderId, body, isMine, isLive }) => {
     const message: Message = { ...body, kind: 'message', id, ts, senderId };
-    if (history.append(circleId, message) && !isMine) unread.add(circleId, message, { isLive });
+    history.append(circleId, message);
+    if (!isMine) unread.add(circleId, message, { isLive });
   });
   records.on(REACTION_RECORD, ({ circleId, senderId, body }) =>
     history.react(circleId, body.messageId, senderId, body.emoji),

@@ -17,8 +17,7 @@ export interface ChatHistory {
   count(circleId: string): number;
   /** The entries from position `from` up to `to`, oldest first. */
   read(circleId: string, from: number, to: number): Entry[];
-  /** False if it is there already, as after a kill just before the log's cursor moved. */
-  append(circleId: string, entry: Entry): boolean;
+  append(circleId: string, entry: Entry): void;
   /** For an entry whose record may come again at any time. */
   appendOnce(circleId: string, entry: Entry): void;
   reactionsTo(circleId: string, messageId: string): Reactions | undefined;
@@ -27,7 +26,7 @@ export interface ChatHistory {
 
 export function createChatHistory(stores: Stores): ChatHistory {
   const events = createNanoEvents<HistoryListeners>();
-  const endOf = stores.perCircle<{ count: number; lastId?: string }>('chat/end', { count: 0 });
+  const endOf = stores.perCircle('chat/end', { count: 0 });
   const chunkKey = (circleId: string, chunk: number): string =>
     circleKey(circleId, 'chat/chunk', chunk);
   const reactionsKey = (circleId: string, messageId: string): string =>
@@ -43,14 +42,12 @@ export function createChatHistory(stores: Stores): ChatHistory {
     return entries;
   }
 
-  function append(circleId: string, entry: Entry): boolean {
-    const { count, lastId } = endOf(circleId).getState();
-    if (entry.id === lastId) return false;
+  function append(circleId: string, entry: Entry): void {
+    const { count } = endOf(circleId).getState();
     const chunk = Math.floor(count / CHUNK_SIZE);
     stores.write(chunkKey(circleId, chunk), [...read(circleId, chunk * CHUNK_SIZE, count), entry]);
-    endOf(circleId).setState({ count: count + 1, lastId: entry.id });
+    endOf(circleId).setState({ count: count + 1 });
     events.emit('appended', circleId);
-    return true;
   }
 
   return {

@@ -5,9 +5,11 @@ import type { Keyring } from './keyring';
 type ForgetParts = Base & { circles: CircleList; keyring: Keyring };
 
 export async function forgetCircle(parts: ForgetParts, circleId: string): Promise<void> {
-  parts.circles.drop(circleId);
-  parts.events.emit('circleForgotten', circleId);
-  parts.stores.eraseCircle(circleId);
+  parts.stores.atomically(() => {
+    parts.circles.drop(circleId);
+    parts.events.emit('circleForgotten', circleId);
+    parts.stores.eraseCircle(circleId);
+  });
   await parts.keyring.forget(circleId);
 }
 

@@ -50,7 +50,9 @@ export function createDeadlines(clock: Clock, stores: Stores, tasks: Tasks): Dea
     const now = clock.now();
     for (const entry of store.getState().pending) {
       // An earlier handler may have moved or cleared this one.
-      if (entry.dueTs <= now && store.getState().pending.includes(entry)) tasks.run(fire(entry));
+      if (entry.dueTs > now || !store.getState().pending.includes(entry)) continue;
+      // A kill must not use up a deadline, such as an SOS's, and lose what it sets off.
+      tasks.run(stores.atomically(() => fire(entry)));
     }
     armTimer();
   }

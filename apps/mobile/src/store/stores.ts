@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { perKey } from '../core/per-key';
 import type { Storage } from '../ports/storage';
+import { withJournal } from './journal';
 
 /** Raise it, with a migration, when a release changes the shape of anything stored. */
 export const STORAGE_FORMAT = 1;
@@ -17,6 +18,8 @@ export interface Stores {
   read<Value>(key: string): Value | undefined;
   write(key: string, value: unknown): void;
   remove(key: string): void;
+  /** If the app is killed, storage gets all that `work` wrote before it returned, or none of it. */
+  atomically<Result>(work: () => Result): Result;
   eraseCircle(circleId: string): void;
   eraseAll(): void;
   /** Makes every store show what storage holds now. */
@@ -27,7 +30,8 @@ export function circleKey(circleId: string, ...path: (string | number)[]): strin
   return `circle/${circleId}/${path.join('/')}`;
 }
 
-export function createStores(storage: Storage): Stores {
+export function createStores(port: Storage): Stores {
+  const storage = withJournal(port);
   const reloaders = new Map<string, () => void>();
   // Stores waiting their turn in a reload. They must not write their old state over storage.
   const outdated = new Set<string>();
@@ -73,6 +77,7 @@ export function createStores(storage: Storage): Stores {
     read,
     write,
     remove: (key) => storage.remove(key),
+    atomically: storage.atomically,
     eraseCircle: (circleId) => eraseUnder(circleKey(circleId)),
     eraseAll: () => eraseUnder(''),
     reload: () => reloadUnder(''),

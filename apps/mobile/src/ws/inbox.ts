@@ -1,4 +1,4 @@
-import type { StoredRecord } from '@homeport/shared';
+import type { RecordType, StoredRecord } from '@homeport/shared';
 import { seatOf } from '../circles/circle';
 import type { CircleList } from '../circles/circle-list';
 import type { Envelopes } from '../circles/envelopes';
@@ -20,10 +20,22 @@ type Reader = (record: Received<unknown>) => void;
 
 export function createInbox({
   ports,
+  stores,
   circles,
   envelopes,
 }: Base & { circles: CircleList; envelopes: Envelopes }): Inbox {
   const readersOf = perKey<Reader[]>(() => []);
+
+  function tellReaders(type: RecordType, record: Received<unknown>): void {
+    for (const read of readersOf(type)) {
+      try {
+        read(record);
+      } catch (error) {
+        // One feature's fault must not hold back the records behind this one.
+        ports.reportError(error);
+      }
+    }
+  }
 
   return {
     on(kind, listener) {
@@ -41,14 +53,8 @@ export function createInbox({
       const { id, senderId, ts } = record;
       const isMine = senderId === circle.myId;
       const isFromBeforeJoining = ts < (seatOf(circle, circle.myId)?.joinedTs ?? 0);
-      for (const read of readersOf(record.type)) {
-        try {
-          read({ circleId, id, senderId, ts, body, isMine, isFromBeforeJoining, isLive });
-        } catch (error) {
-          // One feature's fault must not hold back the records behind this one.
-          ports.reportError(error);
-        }
-      }
+      const received = { circleId, id, senderId, ts, body, isMine, isFromBeforeJoining, isLive };
+      stores.atomically(() => tellReaders(record.type, received));
     },
   };
 }

@@ -21,8 +21,10 @@ export function createRecordLog(parts: Local & { snapshots: Snapshots }): Record
 
   function take(circleId: string, record: StoredRecord, isLive: boolean): void {
     if (record.ts <= cursorTs(circleId)) return;
-    inbox.deliver(circleId, record, { isLive });
-    moveCursor(circleId, record.ts);
+    stores.atomically(() => {
+      inbox.deliver(circleId, record, { isLive });
+      moveCursor(circleId, record.ts);
+    });
   }
 
   /** The records behind a new card or key cannot be opened until a snapshot has applied it. */
