@@ -62,11 +62,15 @@ async function loadCircleKeys(
   circles: Circle[],
 ): Promise<(circleId: string) => Map<number, Uint8Array>> {
   const keysOf = perKey(() => new Map<number, Uint8Array>());
-  for (const circle of circles) {
-    for (let version = 1; version <= circle.keyVersion; version++) {
-      const key = await secrets.get(secretName(circle.id, version));
-      if (key) keysOf(circle.id).set(version, base64.decode(key));
-    }
+
+  async function load(circleId: string, version: number): Promise<void> {
+    const key = await secrets.get(secretName(circleId, version));
+    if (key) keysOf(circleId).set(version, base64.decode(key));
   }
+
+  const loads = circles.flatMap(({ id, keyVersion }) =>
+    Array.from({ length: keyVersion }, (_, index) => load(id, index + 1)),
+  );
+  await Promise.all(loads);
   return keysOf;
 }

@@ -16,6 +16,7 @@ import type { Ports } from '../ports';
 import { createInbox, type Inbox } from '../ws/inbox';
 import { createLink, type Link } from '../ws/link';
 import { createOutbox, type Outbox } from '../ws/outbox';
+import { createPointInbox, type PointInbox } from '../ws/point-inbox';
 import { createRecords, type Records } from '../ws/records';
 import { createSnapshots, type Snapshots } from '../ws/snapshots';
 import { createSync, type Sync } from '../ws/sync';
@@ -32,6 +33,7 @@ export interface Local extends Base {
   consent: Consent;
   positions: Positions;
   inbox: Inbox;
+  pointInbox: PointInbox;
   api: Api;
 }
 
@@ -80,11 +82,12 @@ async function createLocal(base: Base): Promise<Local> {
   const keyring = await openKeyring(base.ports, circles.all());
   const envelopes = createEnvelopes(base, keyring);
   const consent = createConsent(base, circles);
-  const held = { ...base, circles, keyring, envelopes, consent };
+  const positions = createPositions({ ...base, circles, consent });
+  const held = { ...base, circles, keyring, envelopes, consent, positions };
   return {
     ...held,
-    positions: createPositions(held),
     inbox: createInbox(held),
+    pointInbox: createPointInbox(held),
     api: createApi(base, keyring),
   };
 }

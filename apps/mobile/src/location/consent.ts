@@ -6,6 +6,8 @@ import type { Base } from '../core/base';
 export interface ConsentState {
   /** When the latest pause ends or ended. */
   pausedUntil: number;
+  /** Its owner has ended that pause, whatever the clock says. */
+  isResumed?: boolean;
   /** An SOS or crash alert of this phone's own is open. */
   isEmergency: boolean;
 }

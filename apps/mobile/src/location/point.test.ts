@@ -3,25 +3,25 @@ import { freshnessLabel, isStale } from './freshness';
 import { isNewer, toPosition } from './point';
 
 const at = (time) => Date.parse(`2027-03-10T${time}Z`);
-const arriving = (ts, receivedTs) => toPosition({ ts }, `point ${ts}`, receivedTs * 1000);
+const arriving = (ts, receivedTs, number) => toPosition({ ts, number }, 'id', receivedTs * 1000);
 
 describe('the pin', () => {
+  const second = arriving(at('12:06'), at('12:07'), 2);
+
   it('moves to a later fix', () => {
-    expect(isNewer(arriving(at('12:06'), at('12:07')), arriving(at('11:55'), at('11:56')))).toBe(
-      true,
-    );
+    expect(isNewer(arriving(at('12:11'), at('12:12'), 3), second)).toBe(true);
   });
 
   it('stays put for an older fix that is delivered later', () => {
-    expect(isNewer(arriving(at('11:55'), at('12:08')), arriving(at('12:06'), at('12:07')))).toBe(
-      false,
-    );
+    expect(isNewer(arriving(at('11:55'), at('12:08'), 1), second)).toBe(false);
   });
 
   it('moves on from a point dated eight years ahead', () => {
-    const future = arriving(Date.parse('2035-03-10'), at('12:00:00'));
+    expect(isNewer(second, arriving(Date.parse('2035-03-10'), at('12:07'), 1))).toBe(true);
+  });
 
-    expect(isNewer(arriving(at('11:59:58'), at('12:00:01')), future)).toBe(true);
+  it("moves on after the sender's clock is set back", () => {
+    expect(isNewer(arriving(at('11:11'), at('12:12'), 3), second)).toBe(true);
   });
 });
 

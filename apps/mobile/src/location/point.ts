@@ -1,7 +1,7 @@
 import { LatLon, Timestamp } from '@homeport/shared';
 import { z } from 'zod';
 
-/** What is sealed inside a location point. */
+/** What a circle is told of one fix. */
 export const Point = LatLon.extend({
   /** When the fix was taken. It is in here so that a late or replayed point cannot look new. */
   ts: Timestamp,
@@ -17,24 +17,24 @@ export const Point = LatLon.extend({
 });
 export type Point = z.infer<typeof Point>;
 
+/** What is sealed. By the number, a reader sees that it has missed none, whatever the clocks say. */
+export const NumberedPoint = Point.extend({
+  /** 1 for the member's first point in the circle, and one more for each after it. */
+  number: z.int().min(1),
+});
+export type NumberedPoint = z.infer<typeof NumberedPoint>;
+
 /** A point as a phone keeps it. */
-export interface Position extends Point {
+export interface Position extends NumberedPoint {
   id: string;
   receivedUs: number;
-  /** The sender's clock ran ahead, so `ts` is the time at which the server got the point. */
-  isRedated?: boolean;
 }
 
-export function toPosition(point: Point, id: string, receivedUs: number): Position {
-  const receivedTs = Math.floor(receivedUs / 1000);
-  const position = { ...point, id, receivedUs };
-  return point.ts > receivedTs ? { ...position, ts: receivedTs, isRedated: true } : position;
+/** If the sender's clock runs ahead, the point takes the time at which the server got it. */
+export function toPosition(point: NumberedPoint, id: string, receivedUs: number): Position {
+  return { ...point, id, receivedUs, ts: Math.min(point.ts, Math.floor(receivedUs / 1000)) };
 }
 
-/** By the time of the fix, or by order of arrival where a clock cannot be believed. */
 export function isNewer(next: Position, current: Position | undefined): boolean {
-  if (!current) return true;
-  if (next.id === current.id) return false;
-  if (next.isRedated || current.isRedated) return next.receivedUs > current.receivedUs;
-  return next.ts > current.ts;
+  return next.number > (current?.number ?? 0);
 }

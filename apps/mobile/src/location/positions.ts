@@ -1,12 +1,11 @@
-import { sharingStateOf, type StoredPoint } from '@homeport/shared';
+import { sharingStateOf } from '@homeport/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import { seatOf } from '../circles/circle';
 import type { CircleList } from '../circles/circle-list';
-import type { Envelopes } from '../circles/envelopes';
 import type { Base } from '../core/base';
 import type { Consent } from './consent';
 import { createHistory, type History } from './history';
-import { isNewer, Point, toPosition, type Position } from './point';
+import { isNewer, type Position } from './point';
 
 /** Where each member is and has been. A paused member is nowhere. */
 export interface Positions {
@@ -15,23 +14,17 @@ export interface Positions {
   latest(circleId: string, memberId: string): Position | undefined;
   everyone(circleId: string): Position[];
   between(circleId: string, memberId: string, fromTs: number, toTs: number): Position[];
-  open(circleId: string, point: StoredPoint): Position | undefined;
   add(circleId: string, memberId: string, positions: Position[]): void;
-  /** Opens and adds one member's points. False if any needs a key or card that the phone lacks. */
-  receive(circleId: string, points: StoredPoint[]): boolean;
-  /** When the server got the member's newest point that it has told us of since launch. */
-  newestUs(memberId: string): number;
   /** Unlike the rest, it does not hide the paused. */
   history: History;
 }
 
-type PositionsParts = Base & { circles: CircleList; envelopes: Envelopes; consent: Consent };
+type PositionsParts = Base & { circles: CircleList; consent: Consent };
 
 export function createPositions(parts: PositionsParts): Positions {
-  const { clock, stores, events, circles, envelopes, consent } = parts;
+  const { clock, stores, events, circles, consent } = parts;
   const storeOf = stores.perCircle<Record<string, Position | undefined>>('positions', {});
   const history = createHistory(stores);
-  const newestUs = new Map<string, number>();
 
   function isVisible(circleId: string, memberId: string): boolean {
     const circle = circles.find(circleId);
@@ -42,13 +35,6 @@ export function createPositions(parts: PositionsParts): Positions {
 
   function latest(circleId: string, memberId: string): Position | undefined {
     return isVisible(circleId, memberId) ? storeOf(circleId).getState()[memberId] : undefined;
-  }
-
-  function open(circleId: string, stored: StoredPoint): Position | undefined {
-    const { id, envelope, memberId: senderId, receivedUs } = stored;
-    const body = envelopes.open(circles.get(circleId), { type: 'point', id, senderId, envelope });
-    const { data: point } = Point.safeParse(body);
-    return point && toPosition(point, id, receivedUs);
   }
 
   function add(circleId: string, memberId: string, positions: Position[]): void {
@@ -63,25 +49,12 @@ export function createPositions(parts: PositionsParts): Positions {
   return {
     storeOf,
     history,
-    open,
     add,
-    newestUs: (memberId) => newestUs.get(memberId) ?? 0,
-
     latest,
     everyone: (circleId) =>
       circles.find(circleId)?.seats.flatMap((seat) => latest(circleId, seat.id) ?? []) ?? [],
 
     between: (circleId, memberId, fromTs, toTs) =>
       isVisible(circleId, memberId) ? history.read(circleId, memberId, fromTs, toTs) : [],
-
-    receive(circleId, points) {
-      const last = points.at(-1);
-      if (!last) return true;
-      const { memberId, receivedUs } = last;
-      newestUs.set(memberId, receivedUs);
-      const opened = points.flatMap((point) => open(circleId, { ...point, memberId }) ?? []);
-      add(circleId, memberId, opened);
-      return opened.length === points.length;
-    },
   };
 }

@@ -32,17 +32,30 @@ function pauseEnd(length: PauseLength, now: number): number {
   }
 }
 
-export function createSharing({ clock, events, circles, consent, outbox }: Connected): Sharing {
+export function createSharing(parts: Connected): Sharing {
+  const { clock, stores, events, circles, consent, outbox } = parts;
+
   function tellServer(pausedUntil: number | null): void {
     outbox.add({ kind: 'pause', id: 'pause', pausedUntil });
   }
 
   function resume(): void {
     if (consent.store.getState().pausedUntil <= clock.now()) return;
-    tellServer(null);
-    consent.store.setState({ pausedUntil: clock.now() });
+    stores.atomically(() => {
+      tellServer(null);
+      consent.store.setState({ pausedUntil: clock.now(), isResumed: true });
+    });
     outbox.flush();
   }
+
+  /** A clock that is set back must not bring an ended pause back, least of all during an SOS. */
+  function stayResumed(): void {
+    const { isResumed, isEmergency } = consent.store.getState();
+    if (isResumed || isEmergency) resume();
+  }
+
+  events.on('woke', stayResumed);
+  events.on('fix', stayResumed);
 
   return {
     resume,
@@ -51,9 +64,11 @@ export function createSharing({ clock, events, circles, consent, outbox }: Conne
       const blocker = pauseBlocker(circles.all(), consent.store.getState().isEmergency);
       if (blocker) throw new UserError(blocker);
       const pausedUntil = pauseEnd(length, clock.now());
-      consent.store.setState({ pausedUntil });
-      tellServer(pausedUntil);
-      events.emit('paused');
+      stores.atomically(() => {
+        consent.store.setState({ pausedUntil, isResumed: false });
+        tellServer(pausedUntil);
+        events.emit('paused');
+      });
     },
 
     setEmergency(isEmergency) {

@@ -27,6 +27,7 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
   const live = stores.saved<Record<string, LiveSpell | undefined>>('live', {});
   /** The unbroken run of points that a circle has been sent. A pause ends it. */
   const runOf = stores.perCircle<{ firstTs?: number; lastTs?: number }>('uploads', {});
+  const countOf = stores.perCircle('point-count', { count: 0 });
   const liveEnds = deadlines.define('live-ends', endLive);
   const nextPoint = deadlines.define('next-point', askForFix);
   let mode: TrackingMode | undefined;
@@ -41,10 +42,13 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
     return uploadIntervalMs({ isLive: isLive(circle), isLost: isMyPhoneLost(circle), isMoving });
   }
 
+  /** A past time lies in the future once the phone's clock has been set back. */
+  function unlessInFuture(ts = 0): number {
+    return ts > clock.now() ? 0 : ts;
+  }
+
   function lastSharedTs({ id }: Circle): number {
-    const { lastTs = 0 } = runOf(id).getState();
-    // It lies in the future if the phone's clock has been set back.
-    return lastTs > clock.now() ? 0 : lastTs;
+    return unlessInFuture(runOf(id).getState().lastTs);
   }
 
   function audience(): Circle[] {
@@ -53,16 +57,19 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
 
   function share(circle: Circle, fix: Fix): void {
     const { firstTs } = runOf(circle.id).getState();
-    const point = { id: newId(), body: pointFrom(fix, tracker.store.getState(), firstTs) };
+    const number = countOf(circle.id).getState().count + 1;
+    const body = { ...pointFrom(fix, tracker.store.getState(), firstTs), number };
+    const id = newId();
+    countOf(circle.id).setState({ count: number });
     runOf(circle.id).setState({ firstTs: firstTs ?? fix.ts, lastTs: fix.ts });
-    outbox.addPoint(circle.id, point);
-    positions.add(circle.id, circle.myId, [toPosition(point.body, point.id, clock.now() * 1000)]);
+    outbox.addPoint(circle.id, { id, body });
+    positions.add(circle.id, circle.myId, [toPosition(body, id, clock.now() * 1000)]);
   }
 
   function shareWhereDue(fix: Fix): void {
     for (const circle of circles.all()) {
       const isDue = isPointDue(fix.ts, lastSharedTs(circle), intervalMs(circle));
-      if (isDue && consent.mayShare(circle.id, fix.ts)) share(circle, fix);
+      if (isDue && consent.mayShare(circle.id, fix.ts)) stores.atomically(() => share(circle, fix));
     }
     plan();
   }
@@ -83,7 +90,7 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
 
   function nextPointTs(circle: Circle): number {
     if (!consent.mayShare(circle.id)) return consent.store.getState().pausedUntil;
-    return Math.max(lastSharedTs(circle), Math.min(askedTs, clock.now())) + intervalMs(circle);
+    return Math.max(lastSharedTs(circle), unlessInFuture(askedTs)) + intervalMs(circle);
   }
 
   function plan(): void {
@@ -109,6 +116,7 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
 
   events.on('fix', shareWhereDue);
   events.on('started', replan);
+  events.on('woke', plan);
   circles.store.subscribe(replan);
   consent.store.subscribe(replan);
   access.store.subscribe(replan);

@@ -33,7 +33,7 @@ export interface Outbox {
 }
 
 export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }): Outbox {
-  const { stores, events, newId, circles, consent, link, snapshots } = parts;
+  const { clock, stores, events, newId, circles, consent, link, snapshots } = parts;
   const store = stores.saved<{ items: OutboxItem[] }>('outbox', { items: [] });
   const pointQueue = createPointQueue(stores);
   const preparations = new Map<RecordType, Preparation>();
@@ -85,6 +85,7 @@ export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }
         events.emit('sent', item);
         replace(item);
       } catch (error) {
+        if (isRefusal(error, 'paused')) repeatPause();
         if (isPassing(error) || !(error instanceof Refusal)) throw error;
         replace(item, { ...item, refusal: error.toBody() });
       }
@@ -105,6 +106,16 @@ export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }
   function add(item: OutboxItem): void {
     save(item);
     void drainerOf(laneOf(item))();
+  }
+
+  /** By the server's clock, a pause outlasts its end on a phone whose clock runs ahead. */
+  function repeatPause(): void {
+    const { pausedUntil } = consent.store.getState();
+    add({
+      kind: 'pause',
+      id: 'pause',
+      pausedUntil: pausedUntil > clock.now() ? pausedUntil : null,
+    });
   }
 
   function flush(): void {

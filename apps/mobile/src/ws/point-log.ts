@@ -1,39 +1,46 @@
-import { PointPage } from '@homeport/shared';
+import { keyVersionOf } from '@homeport/crypto';
+import { PointPage, type StoredPoint } from '@homeport/shared';
 import { membersOf } from '../circles/circle';
 import type { Local } from '../core/create-core';
 import { inSlices } from '../core/in-slices';
-import type { Position } from '../location/point';
+import type { Snapshots } from './snapshots';
 
-/** Fetches the points that the phone has missed, with a cursor for each member. */
+/** Few enough to open and store between two frames. */
+const POINTS_PER_RUN = 10;
+
+/** Fetches the points that the phone has missed. */
 export interface PointLog {
   readToEnd(circleId: string): Promise<void>;
 }
 
-export function createPointLog({ clock, stores, api, circles, positions }: Local): PointLog {
-  const cursorsOf = stores.perCircle<Record<string, number>>('point-cursors', {});
-  const cursorUs = (circleId: string, memberId: string): number =>
-    cursorsOf(circleId).getState()[memberId] ?? 0;
+function runsOf(points: StoredPoint[]): StoredPoint[][] {
+  return Array.from({ length: Math.ceil(points.length / POINTS_PER_RUN) }, (_, run) =>
+    points.slice(run * POINTS_PER_RUN, (run + 1) * POINTS_PER_RUN),
+  );
+}
+
+export function createPointLog(parts: Local & { snapshots: Snapshots }): PointLog {
+  const { clock, api, circles, pointInbox, snapshots } = parts;
+
+  function needsNewKey(circleId: string, { envelope }: StoredPoint): boolean {
+    return (keyVersionOf(envelope) ?? 0) > circles.get(circleId).keyVersion;
+  }
 
   async function readPage(circleId: string, memberId: string): Promise<PointPage> {
     const url = `/v1/circles/${circleId}/members/${memberId}/points`;
-    const page = PointPage.parse(await api.get(url, { afterUs: cursorUs(circleId, memberId) }));
-
-    const opened: Position[] = [];
-    await inSlices(clock, page.points, (point) => {
-      const position = positions.open(circleId, { ...point, memberId });
-      if (position) opened.push(position);
-    });
-    positions.add(circles.get(circleId).id, memberId, opened);
-
-    const last = page.points.at(-1);
-    if (last) cursorsOf(circleId).setState({ [memberId]: last.receivedUs });
+    const afterUs = pointInbox.cursorUs(circleId, memberId);
+    const page = PointPage.parse(await api.get(url, { afterUs }));
+    if (page.points.some((point) => needsNewKey(circleId, point))) {
+      await snapshots.refresh(circleId);
+    }
+    await inSlices(clock, runsOf(page.points), (run) => pointInbox.takeNext(circleId, run));
     return page;
   }
 
   return {
     async readToEnd(circleId) {
       for (const { id: memberId } of membersOf(circles.get(circleId))) {
-        let hasMore = positions.newestUs(memberId) > cursorUs(circleId, memberId);
+        let hasMore = pointInbox.isBehind(circleId, memberId);
         while (hasMore) ({ hasMore } = await readPage(circleId, memberId));
       }
     },

@@ -1,16 +1,16 @@
 import { MAX_POINTS_PER_BATCH } from '@homeport/shared';
-import type { Point } from '../location/point';
+import type { NumberedPoint } from '../location/point';
 import { circleKey, type Stores } from '../store/stores';
 
 export interface QueuedPoint {
   id: string;
-  body: Point;
+  body: NumberedPoint;
 }
 
 /** A circle's unsent points, oldest first. Adding one costs the same however many are waiting. */
 export interface PointQueue {
   push(circleId: string, point: QueuedPoint): void;
-  /** Hands the oldest points to `keep`, if there are any, and only then lets go of them. */
+  /** Hands the oldest points to `keep`, if there are any, and lets go of them. */
   takeBatch(circleId: string, keep: (points: QueuedPoint[]) => void): void;
 }
 
@@ -31,9 +31,11 @@ export function createPointQueue(stores: Stores): PointQueue {
       if (length === 0) return;
 
       const keys = Array.from({ length }, (_, offset) => keyOf(circleId, first + offset));
-      keep(keys.flatMap((key) => stores.read<QueuedPoint>(key) ?? []));
-      rangeOf(circleId).setState({ first: first + length });
-      keys.forEach(stores.remove);
+      stores.atomically(() => {
+        keep(keys.flatMap((key) => stores.read<QueuedPoint>(key) ?? []));
+        rangeOf(circleId).setState({ first: first + length });
+        keys.forEach(stores.remove);
+      });
     },
   };
 }

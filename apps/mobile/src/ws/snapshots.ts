@@ -22,7 +22,7 @@ function isLostRace(error: unknown): boolean {
 }
 
 export function createSnapshots(parts: Local): Snapshots {
-  const { api, circles, keyring, inbox, positions } = parts;
+  const { api, circles, keyring, inbox, pointInbox } = parts;
   const refresherOf = perKey((circleId) => oneAtATime(() => refreshAndRotate(circleId)));
   const refresh = (circleId: string): Promise<void> => refresherOf(circleId)();
 
@@ -47,7 +47,7 @@ export function createSnapshots(parts: Local): Snapshots {
 
     for (const record of snapshot.trustRecords) await applyTrustRecord(circleId, record);
     saveSeats(circleId, snapshot);
-    for (const point of snapshot.latestPoints) positions.receive(circleId, [point]);
+    for (const point of snapshot.latestPoints) pointInbox.takeNewest(circleId, [point]);
     for (const alert of snapshot.liveAlerts) inbox.deliver(circleId, alert, { isLive: false });
     return snapshot;
   }

@@ -18,7 +18,7 @@ export interface Sync {
 }
 
 export function createSync(parts: Local & { link: Link; snapshots: Snapshots }): Sync {
-  const { clock, events, circles, inbox, positions, link, snapshots } = parts;
+  const { clock, events, circles, inbox, pointInbox, link, snapshots } = parts;
   const recordLog = createRecordLog(parts);
   const pointLog = createPointLog(parts);
 
@@ -51,7 +51,10 @@ export function createSync(parts: Local & { link: Link; snapshots: Snapshots }):
 
   /** False if the event shows that the phone has missed something. */
   function takeLive(event: CircleEvent): boolean {
-    if (event.type === 'location.put') return positions.receive(event.circleId, event.points);
+    if (event.type === 'location.put') {
+      pointInbox.takeNewest(event.circleId, event.points);
+      return !event.points.some(({ memberId }) => pointInbox.isBehind(event.circleId, memberId));
+    }
     const { circleId, appended } = event;
     if (!appended) return false;
     if (recordLog.takeLive(circleId, appended)) return true;
