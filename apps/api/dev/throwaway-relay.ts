@@ -39,15 +39,26 @@ interface Options {
 }
 
 /** The real server on loopback, with a database of its own. */
-export async function startThrowawayRelay({
-  settings,
-  startTs = START_TS,
-  hasSampleTown,
-}: Options = {}): Promise<ThrowawayRelay> {
+export async function startThrowawayRelay(options?: Options): Promise<ThrowawayRelay> {
   const databaseUrl = await createThrowawayDatabase();
+  const instance = await startInstance(databaseUrl.href, options);
+  return {
+    ...instance,
+    async dispose() {
+      await instance.dispose();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
+
+/** One server on a database that others may share. Its clock and connections are its own. */
+export async function startInstance(
+  databaseUrl: string,
+  { settings, startTs = START_TS, hasSampleTown }: Options = {},
+): Promise<ThrowawayRelay> {
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => logLines.push(line) });
-  const db = openDatabase(databaseUrl.href, log);
+  const db = openDatabase(databaseUrl, log);
   await migrateDatabase(db, MIGRATIONS_FOLDER);
   if (hasSampleTown) await loadSampleTown(db);
 
@@ -72,7 +83,7 @@ export async function startThrowawayRelay({
   const url = await listen(0);
   return {
     url,
-    databaseUrl: databaseUrl.href,
+    databaseUrl,
     clock,
     parts,
     logLines,
@@ -85,7 +96,6 @@ export async function startThrowawayRelay({
       await stop();
       clock.stop();
       await db.$client.end();
-      await dropDatabase(databaseUrl);
     },
   };
 }

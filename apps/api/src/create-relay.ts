@@ -1,13 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { MAX_BODY_BYTES, MINUTE_MS, Refusal } from '@homeport/shared';
+import { MAX_ACTS_IN_FLIGHT, MAX_BODY_BYTES, MINUTE_MS, Refusal } from '@homeport/shared';
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { limitInFlight } from './auth/limit-in-flight';
 import { createQuota } from './auth/quota';
 import { requireToken } from './auth/require-token';
 import { createPointWriter } from './db/point-writer';
 import { deleteExpired } from './jobs/delete-expired';
 import { deleteHistory } from './jobs/delete-history';
+import { keepListening } from './jobs/keep-listening';
 import { recheckReceipts } from './jobs/recheck-receipts';
 import { releaseHolds } from './jobs/release-holds';
 import { runJobs } from './jobs/run-jobs';
@@ -23,15 +26,16 @@ import { healthRoutes } from './routes/health';
 import { inviteRoutes } from './routes/invites';
 import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
+import { addMetrics } from './routes/metrics';
 import { pushRoutes } from './routes/push';
 import { acceptSockets } from './ws/accept-sockets';
 import { createAnnouncer } from './ws/announcer';
+import { createFeed } from './ws/feed';
 import { createRosterCache } from './ws/roster-cache';
 import { createSockets } from './ws/sockets';
 
 const OPEN_ROUTES = [healthRoutes, deviceRoutes, gazetteerRoutes];
 const DEVICE_ROUTES = [
-  actRoutes,
   circleRoutes,
   inviteRoutes,
   memberRoutes,
@@ -39,34 +43,53 @@ const DEVICE_ROUTES = [
   billingRoutes,
   pushRoutes,
 ];
-const JOBS = [releaseHolds, deleteExpired, deleteHistory, recheckReceipts, ...PUSH_JOBS];
+const JOBS = [
+  keepListening,
+  releaseHolds,
+  deleteExpired,
+  deleteHistory,
+  recheckReceipts,
+  ...PUSH_JOBS,
+];
 
 /** The whole server, not yet listening. */
 export async function createRelay(parts: RelayParts): Promise<Api> {
   const relay = assemble(parts);
   const api = await createApi(parts);
+  const { METRICS_TOKEN } = parts.settings;
+  if (METRICS_TOKEN) await addMetrics(api, relay, METRICS_TOKEN);
 
   for (const addRoutes of OPEN_ROUTES) addRoutes(api, relay);
   await api.register(async (scope: Api) => {
     requireToken(scope, relay);
-    for (const addRoutes of DEVICE_ROUTES) addRoutes(scope, relay);
+    actRoutes(scope, relay);
+    await scope.register(async (limited: Api) => {
+      limitInFlight(limited, relay);
+      for (const addRoutes of DEVICE_ROUTES) addRoutes(limited, relay);
+    });
   });
   acceptSockets(api, relay);
+  api.addHook('onReady', relay.feed.keepListening);
+  api.addHook('onClose', relay.feed.close);
   runJobs(api, relay, JOBS);
   return api;
 }
 
 function assemble(parts: RelayParts): Relay {
   const { db, clock, log, settings } = parts;
+  const instanceId = randomUUID();
   const sockets = createSockets();
   const rosters = createRosterCache(db);
+  const announce = createAnnouncer({ db, clock, log, instanceId, sockets, rosters });
   return {
     ...parts,
     sockets,
     rosters,
-    announce: createAnnouncer({ sockets, rosters, log }),
-    pointWriter: createPointWriter(db, clock),
+    announce,
+    feed: createFeed({ db, log, sockets, rosters, announce }),
+    pointWriter: createPointWriter({ db, clock, instanceId }),
     actQuota: createQuota(clock, settings.ACTS_PER_MINUTE, MINUTE_MS),
+    actsInFlight: createQuota(clock, MAX_ACTS_IN_FLIGHT, MINUTE_MS),
   };
 }
 
@@ -75,6 +98,7 @@ async function createApi({ log, settings }: RelayParts): Promise<Api> {
   const api = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * MINUTE_MS,
+    connectionTimeout: 2 * MINUTE_MS,
     trustProxy: settings.TRUSTED_PROXIES,
   }).withTypeProvider<ZodTypeProvider>();
 

@@ -3,7 +3,7 @@ import { systemClock } from '@homeport/shared';
 import closeWithGrace from 'close-with-grace';
 import { createStoreVerifiers, LIVE_STORES } from './billing/store-verifiers';
 import { createRelay } from './create-relay';
-import { migrateDatabase, openDatabase } from './db/database';
+import { migrateDatabase, openDatabase, SERVING_LIMITS } from './db/database';
 import { loadBundled } from './gazetteer/import/load-bundled';
 import { createLog } from './log';
 import { createGatewaySender } from './push/gateway-sender';
@@ -17,9 +17,10 @@ if ('problems' in verdict) {
 
 const { settings } = verdict;
 const log = createLog(settings.LOG_LEVEL);
-const db = openDatabase(settings.DATABASE_URL, log);
-await migrateDatabase(db, fileURLToPath(new URL('migrations', import.meta.url)));
+const setupDb = openDatabase(settings.DATABASE_URL, log);
+await migrateDatabase(setupDb, fileURLToPath(new URL('migrations', import.meta.url)));
 
+const db = openDatabase(settings.DATABASE_URL, log, SERVING_LIMITS);
 const api = await createRelay({
   db,
   log,
@@ -28,13 +29,15 @@ const api = await createRelay({
   verifiers: createStoreVerifiers(settings, LIVE_STORES, { clock: systemClock, log }),
   pushSender: createGatewaySender(db, log, settings),
 });
-const address = await api.listen({ host: settings.HOST, port: settings.PORT });
-log.info({ address }, 'listening');
-
 closeWithGrace({ logger: false }, async ({ err: error }) => {
   if (error) log.error({ error }, 'stopping after an error');
   await api.close();
   await db.$client.end();
 });
 
-await loadBundled(db, fileURLToPath(new URL('data', import.meta.url)), log);
+const address = await api.listen({ host: settings.HOST, port: settings.PORT });
+log.info({ address }, 'listening');
+
+// Stopping does not wait for this. A load that is cut short rolls back, and runs at the next start.
+await loadBundled(setupDb, fileURLToPath(new URL('data', import.meta.url)), log);
+await setupDb.$client.end();

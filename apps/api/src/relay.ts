@@ -10,6 +10,7 @@ import type { PointWriter } from './db/point-writer';
 import type { PushSender } from './push/push-sender';
 import type { RelaySettings } from './settings';
 import type { Announcer } from './ws/announcer';
+import type { Feed } from './ws/feed';
 import type { RosterCache } from './ws/roster-cache';
 import type { Sockets } from './ws/sockets';
 
@@ -29,8 +30,10 @@ export interface Relay extends RelayParts {
   sockets: Sockets;
   rosters: RosterCache;
   announce: Announcer;
+  feed: Feed;
   pointWriter: PointWriter;
   actQuota: Quota;
+  actsInFlight: Quota;
 }
 
 export type Api = FastifyInstance<

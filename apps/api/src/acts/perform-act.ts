@@ -8,19 +8,13 @@ import { putPoints } from './put-points';
 
 /** Resolves once the act is committed. The socket and HTTP both come through here. */
 export async function performAct(relay: Relay, deviceId: string, act: Act): Promise<void> {
-  relay.actQuota.spend(isEmergency(act) ? `alerts ${deviceId}` : deviceId);
-
-  switch (act.type) {
-    case 'location.put':
-      return putPoints(relay, deviceId, act);
-    case 'record.put':
-      return appendToLog(relay, deviceId, act);
-    case 'pause.set':
-      return setPause(relay, deviceId, act);
-    case 'hold.put':
-      return inCircle(relay, deviceId, act.circleId, (locked) => putHold(locked, act));
-    case 'hold.cancel':
-      return inCircle(relay, deviceId, act.circleId, (locked) => cancelHold(locked, act));
+  const spender = isEmergency(act) ? `alerts ${deviceId}` : deviceId;
+  relay.actsInFlight.spend(spender);
+  try {
+    relay.actQuota.spend(spender);
+    await commit(relay, deviceId, act);
+  } finally {
+    relay.actsInFlight.refund(spender);
   }
 }
 
@@ -30,29 +24,36 @@ function isEmergency(act: Act): boolean {
   return (act.type === 'hold.put' || act.type === 'hold.cancel') && !act.arrival;
 }
 
-function inCircle<Result>(
-  { db, clock }: Relay,
-  deviceId: string,
-  circleId: string,
-  work: (locked: LockedByMember) => Promise<Result>,
-): Promise<Result> {
-  return asMember(db, { deviceId, circleId, now: clock.now() }, work);
+function commit(relay: Relay, deviceId: string, act: Act): Promise<void> {
+  switch (act.type) {
+    case 'location.put':
+      return putPoints(relay, deviceId, act);
+    case 'record.put':
+      return inCircle(relay, deviceId, act.circleId, (locked) => putRecord(locked, act.record));
+    case 'pause.set':
+      return setPause(relay, deviceId, act);
+    case 'hold.put':
+      return inCircle(relay, deviceId, act.circleId, (locked) => putHold(locked, act));
+    case 'hold.cancel':
+      return inCircle(relay, deviceId, act.circleId, (locked) => cancelHold(locked, act));
+  }
 }
 
-async function appendToLog(
-  relay: Relay,
+async function inCircle(
+  { db, clock, feed }: Relay,
   deviceId: string,
-  { circleId, record }: ActOf<'record.put'>,
+  circleId: string,
+  work: (locked: LockedByMember) => Promise<void>,
 ): Promise<void> {
-  const appended = await inCircle(relay, deviceId, circleId, (locked) => putRecord(locked, record));
-  if (appended) await relay.announce.record(circleId, appended);
+  await asMember(db, { deviceId, circleId, now: clock.now() }, work);
+  await feed.catchUp();
 }
 
 async function setPause(
-  { db, announce }: Relay,
+  { db, feed }: Relay,
   deviceId: string,
   { pausedUntil }: ActOf<'pause.set'>,
 ): Promise<void> {
-  const circleIds = await savePause(db, deviceId, pausedUntil);
-  await Promise.all(circleIds.map((circleId) => announce.change({ circleId })));
+  await savePause(db, deviceId, pausedUntil);
+  await feed.catchUp();
 }

@@ -1,7 +1,9 @@
 import { Refusal, type Clock } from '@homeport/shared';
 
 export interface Quota {
-  /** Refuses once `key` has used up this window's allowance. */
+  /** False once `key` has used up this window's allowance. */
+  trySpend(key: string): boolean;
+  /** Refuses where `trySpend` gives false. */
   spend(key: string): void;
   refund(key: string): void;
 }
@@ -11,16 +13,22 @@ export function createQuota(clock: Clock, allowance: number, windowMs: number): 
   const spent = new Map<string, number>();
   let windowEndsAt = 0;
 
+  function trySpend(key: string): boolean {
+    const now = clock.now();
+    if (now >= windowEndsAt) {
+      spent.clear();
+      windowEndsAt = now + windowMs;
+    }
+    const count = spent.get(key) ?? 0;
+    if (count < allowance) spent.set(key, count + 1);
+    return count < allowance;
+  }
+
   return {
+    trySpend,
+
     spend(key) {
-      const now = clock.now();
-      if (now >= windowEndsAt) {
-        spent.clear();
-        windowEndsAt = now + windowMs;
-      }
-      const count = spent.get(key) ?? 0;
-      if (count >= allowance) throw new Refusal('rate_limited');
-      spent.set(key, count + 1);
+      if (!trySpend(key)) throw new Refusal('rate_limited');
     },
 
     refund(key) {

@@ -8,8 +8,10 @@ import { eq } from 'drizzle-orm';
 import { lockCircle, type LockedCircle } from './circle-lock';
 import type { Database } from './database';
 import { requireCurrentKey } from './key-version';
+import { publish } from './news';
 import { appendRecord } from './record-log';
 import { circles, members } from './schema/circles';
+import { devices } from './schema/devices';
 
 export async function createCircle(
   db: Database,
@@ -33,6 +35,8 @@ interface Newcomer {
 export async function seatMember(locked: LockedCircle, newcomer: Newcomer): Promise<void> {
   const { tx, circle } = locked;
   const { deviceId, memberId, card } = newcomer;
+  // The device can neither pause nor join elsewhere until this seat can be seen.
+  await tx.select().from(devices).where(eq(devices.id, deviceId)).for('no key update');
   if ((await tx.$count(members, eq(members.deviceId, deviceId))) >= MAX_CIRCLES_PER_DEVICE) {
     throw new Refusal('too_many_circles');
   }
@@ -47,4 +51,5 @@ export async function seatMember(locked: LockedCircle, newcomer: Newcomer): Prom
     .values({ id: memberId, circleId: circle.id, deviceId, role, joinedTs: appended.record.ts })
     .onConflictDoNothing();
   if (seated.rowCount === 0) throw new Refusal('bad_request', 'That member id is taken.');
+  await publish(tx, { kind: 'change', circleId: circle.id });
 }

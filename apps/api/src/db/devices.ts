@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, type Registration } from '@homeport/shared';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Database } from './database';
+import { publish } from './news';
 import { members } from './schema/circles';
 import { challenges, devices } from './schema/devices';
 
@@ -52,13 +53,14 @@ export async function findDeviceId(db: Database, tokenHash: string): Promise<str
   return device?.id;
 }
 
-/** Gives the circles that the pause concerns. */
-export async function savePause(
+export function savePause(
   db: Database,
   deviceId: string,
   pausedUntil: number | null,
-): Promise<string[]> {
-  await db.update(devices).set({ pausedUntil }).where(eq(devices.id, deviceId));
-  const seats = await db.select().from(members).where(eq(members.deviceId, deviceId));
-  return seats.map((seat) => seat.circleId);
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.update(devices).set({ pausedUntil }).where(eq(devices.id, deviceId));
+    const seats = await tx.select().from(members).where(eq(members.deviceId, deviceId));
+    for (const { circleId } of seats) await publish(tx, { kind: 'change', circleId });
+  });
 }

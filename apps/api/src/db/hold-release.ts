@@ -1,8 +1,9 @@
-import { sharingStateOf, type Appended, type NewRecord, type Subject } from '@homeport/shared';
+import { sharingStateOf, type NewRecord, type Subject } from '@homeport/shared';
 import { and, asc, eq, lte } from 'drizzle-orm';
 import { lockCircle, type LockedCircle } from './circle-lock';
 import type { Database } from './database';
 import { theHold, type HoldRow } from './holds';
+import { publish } from './news';
 import { queuePushes } from './push-jobs';
 import { appendRecord } from './record-log';
 import { readRoster } from './rosters';
@@ -10,14 +11,8 @@ import { circles } from './schema/circles';
 import { holds } from './schema/holds';
 import { findLimits } from './subscriptions';
 
-export interface SettledHold {
-  circleId: string;
-  /** Nothing, if the hold was cancelled or no longer applies. */
-  released?: Appended;
-}
-
-/** Settles the hold that is most overdue, if there is one. No two instances settle the same. */
-export function settleDueHold(db: Database, now: number): Promise<SettledHold | undefined> {
+/** Settles the hold that is most overdue. False if none is. No two instances settle the same. */
+export function settleDueHold(db: Database, now: number): Promise<boolean> {
   return db.transaction(async (tx) => {
     // The claim is on the circle's row, which every other change to a hold also locks first.
     const [due] = await tx
@@ -28,7 +23,7 @@ export function settleDueHold(db: Database, now: number): Promise<SettledHold | 
       .orderBy(asc(holds.dueTs))
       .limit(1)
       .for('update', { of: circles, skipLocked: true });
-    if (!due) return undefined;
+    if (!due) return false;
 
     const { circleId, id } = due;
     const locked = await lockCircle(tx, circleId, now);
@@ -36,20 +31,21 @@ export function settleDueHold(db: Database, now: number): Promise<SettledHold | 
       .delete(holds)
       .where(and(theHold(circleId, id), lte(holds.dueTs, now)))
       .returning();
-    if (!hold || !(await shouldRelease(locked, hold))) return { circleId };
-    return { circleId, released: await release(locked, hold) };
+    if (hold && (await shouldRelease(locked, hold))) await release(locked, hold);
+    return true;
   });
 }
 
-async function release(locked: LockedCircle, hold: HoldRow): Promise<Appended | undefined> {
+async function release(locked: LockedCircle, hold: HoldRow): Promise<void> {
   const { id, envelope, placeId, senderId } = hold;
   // A late arrival is news, where a crash or a silent walker stays open until someone ends it.
   const subject: Subject | undefined = placeId ? undefined : { id, effect: 'set' };
   const alert: NewRecord = { id, type: 'alert', envelope, subject };
-  const released = await appendRecord(locked, senderId, alert);
+  const appended = await appendRecord(locked, senderId, alert);
+  if (!appended) return;
   // The phone that left the alert is pushed too: it may have been asleep for days.
-  if (released) await queuePushes(locked, { ...alert, push: 'high' });
-  return released;
+  await queuePushes(locked, { ...alert, push: 'high' });
+  await publish(locked.tx, { kind: 'record', circleId: locked.circle.id, appended });
 }
 
 async function shouldRelease({ tx, circle, now }: LockedCircle, hold: HoldRow): Promise<boolean> {

@@ -60,19 +60,19 @@ export async function requireInvite(
   return invite;
 }
 
-/** Gives the circle joined. A refusal, "Circle is full" included, leaves the invite unspent. */
+/** A refusal, "Circle is full" included, leaves the invite unspent. */
 export function joinCircle(
   db: Database,
   claim: InviteClaim,
   { memberId, card }: Joining,
-): Promise<string> {
+): Promise<void> {
   const { lookupHash, deviceId, now } = claim;
   return db.transaction(async (tx) => {
     const { circleId } = await requireInvite(tx, claim);
     const locked = await lockCircle(tx, circleId, now);
     // Someone else may have spent it while we waited for the lock.
     const { usedBy } = await requireInvite(tx, claim);
-    if (usedBy === deviceId) return circleId;
+    if (usedBy === deviceId) return;
 
     if (locked.members.some((member) => member.deviceId === deviceId)) {
       throw new Refusal('already_a_member');
@@ -82,7 +82,6 @@ export function joinCircle(
 
     await seatMember(locked, { deviceId, memberId, card });
     await tx.update(invites).set({ usedBy: deviceId }).where(eq(invites.lookupHash, lookupHash));
-    return circleId;
   });
 }
 

@@ -2,6 +2,7 @@ import { Refusal, type LostChange } from '@homeport/shared';
 import { and, eq } from 'drizzle-orm';
 import type { LockedByMember, LockedCircle } from './circle-lock';
 import { requireCurrentKey } from './key-version';
+import { publish } from './news';
 import { appendRecord } from './record-log';
 import { circles, invites, members } from './schema/circles';
 import { points } from './schema/points';
@@ -22,6 +23,7 @@ export async function unseatMember({ tx, circle }: LockedCircle, memberId: strin
 export async function leaveCircle(locked: LockedByMember): Promise<void> {
   const { tx, circle, me } = locked;
   await unseatMember(locked, me.id);
+  await publish(tx, { kind: 'change', circleId: circle.id });
 
   const earliest = locked.members.find((member) => member.id !== me.id);
   if (!earliest) {
@@ -56,4 +58,5 @@ export async function setLost(
     .update(members)
     .set({ lostBy: isLost ? me.id : null })
     .where(eq(members.id, memberId));
+  await publish(tx, { kind: 'change', circleId: circle.id });
 }

@@ -5,9 +5,10 @@ import {
   type PointPage,
   type StoredPoint,
 } from '@homeport/shared';
-import { and, asc, desc, eq, gt, inArray } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Caller } from './circle-lock';
 import type { Database, Queryable } from './database';
+import type { PointIds } from './news';
 import { readRoster, requireSeat } from './rosters';
 import { members } from './schema/circles';
 import { points, US_PER_MS } from './schema/points';
@@ -31,6 +32,22 @@ export async function readLatestPoints(
     .crossJoinLateral(latest)
     .where(inArray(members.id, memberIds));
   return rows.map((row) => row.latest);
+}
+
+/** Gives them by member id and point id. */
+export async function readPointsById(
+  db: Database,
+  batches: PointIds[],
+): Promise<Map<string, StoredPoint>> {
+  const wanted = sql`select * from unnest(
+    ${sql.param(batches.flatMap(({ memberId, ids }) => ids.map(() => memberId)))}::uuid[],
+    ${sql.param(batches.flatMap(({ ids }) => ids))}::uuid[]
+  )`;
+  const found = await db
+    .select()
+    .from(points)
+    .where(sql`(${points.memberId}, ${points.id}) in (${wanted})`);
+  return new Map(found.map((point) => [point.memberId + point.id, point]));
 }
 
 /** One member's points since the caller joined, within the tier's window. None while paused. */

@@ -1,43 +1,49 @@
 import type { Clock, SealedPoint, StoredPoint } from '@homeport/shared';
 import { sql } from 'drizzle-orm';
 import type { Database } from './database';
-import { points } from './schema/points';
+import { publishing } from './news';
+import { points, US_PER_MS } from './schema/points';
+
+/** Delivering one insert's points holds the event loop, and an SOS may be waiting for it. */
+const MAX_BATCHES_PER_INSERT = 250;
+
+interface Batch {
+  circleId: string;
+  memberId: string;
+  points: SealedPoint[];
+}
 
 export interface PointWriter {
   /** Resolves after the commit, with the points that were not stored before. */
-  write(memberId: string, batch: SealedPoint[]): Promise<StoredPoint[]>;
+  write(batch: Batch): Promise<StoredPoint[]>;
+  queueLength(): number;
+}
+
+interface WriterParts {
+  db: Database;
+  clock: Clock;
+  instanceId: string;
 }
 
 interface Waiting {
-  rows: StoredPoint[];
+  batch: Batch;
   resolve(fresh: StoredPoint[]): void;
   reject(error: unknown): void;
 }
 
 /** Points that arrive while an insert is in flight go together in the next one. */
-export function createPointWriter(db: Database, clock: Clock): PointWriter {
-  let waiting: Waiting[] = [];
+export function createPointWriter(parts: WriterParts): PointWriter {
+  const waiting: Waiting[] = [];
   let isInserting = false;
-  let lastUs = 0;
-
-  function nextUs(): number {
-    lastUs = Math.max(clock.now() * 1000, lastUs + 1);
-    return lastUs;
-  }
 
   async function insertWaiting(): Promise<void> {
     isInserting = true;
     while (waiting.length > 0) {
-      const group = waiting;
-      waiting = [];
+      const group = waiting.splice(0, MAX_BATCHES_PER_INSERT);
+      const batches = group.map(({ batch }) => batch);
       try {
-        const stored = await insertPoints(
-          db,
-          group.flatMap(({ rows }) => rows),
-        );
-        for (const { rows, resolve } of group) {
-          resolve(rows.filter((row) => stored.has(row.receivedUs)));
-        }
+        const times = await insertPoints(parts, batches);
+        for (const { batch, resolve } of group) resolve(takeFresh(batch, times));
       } catch (error) {
         for (const { reject } of group) reject(error);
       }
@@ -46,33 +52,58 @@ export function createPointWriter(db: Database, clock: Clock): PointWriter {
   }
 
   return {
-    write: (memberId, batch) =>
+    queueLength: () => waiting.length,
+    write: (batch) =>
       new Promise((resolve, reject) => {
-        const rows = batch.map(({ id, envelope }) => ({
-          id,
-          memberId,
-          receivedUs: nextUs(),
-          envelope,
-        }));
-        waiting.push({ rows, resolve, reject });
+        waiting.push({ batch, resolve, reject });
         if (!isInserting) void insertWaiting();
       }),
   };
 }
 
-/** Gives the `receivedUs` of each row that was new. */
-async function insertPoints(db: Database, rows: StoredPoint[]): Promise<Set<number>> {
+/** Each time is taken once, because a point and its repeat may share an insert. */
+function takeFresh({ memberId, points }: Batch, times: Map<string, number>): StoredPoint[] {
+  return points.flatMap(({ id, envelope }) => {
+    const receivedUs = times.get(memberId + id);
+    times.delete(memberId + id);
+    return receivedUs === undefined ? [] : { id, memberId, receivedUs, envelope };
+  });
+}
+
+/**
+ * Gives the `receivedUs` of each point that was new, by member id and point id. It is later than
+ * the member's last, even if that came from a faster clock. The news is part of the statement, so
+ * that one round trip commits both.
+ */
+async function insertPoints(
+  { db, clock, instanceId }: WriterParts,
+  group: Batch[],
+): Promise<Map<string, number>> {
+  const rows = group.flatMap(({ memberId, points }) =>
+    points.map(({ id, envelope }) => ({ id, memberId, envelope })),
+  );
+  const batches = group.map(({ circleId, memberId, points }) => ({
+    circleId,
+    memberId,
+    ids: points.map(({ id }) => id),
+  }));
   const stored = await db
     .insert(points)
     .select(
-      sql`select id, member_id, received_us, decode(envelope, 'base64') from unnest(
+      sql`select id, member_id,
+        position + greatest(${clock.now() * US_PER_MS}, (
+          select received_us from points where member_id = batch.member_id
+          order by received_us desc limit 1
+        )),
+        decode(envelope, 'base64')
+      from unnest(
         ${sql.param(rows.map((row) => row.id))}::uuid[],
         ${sql.param(rows.map((row) => row.memberId))}::uuid[],
-        ${sql.param(rows.map((row) => row.receivedUs))}::bigint[],
         ${sql.param(rows.map((row) => row.envelope))}::text[]
-      ) as batch (id, member_id, received_us, envelope)`,
+      ) with ordinality as batch (id, member_id, envelope, position)
+      where (${publishing({ kind: 'points', instanceId, batches })}) > 0`,
     )
     .onConflictDoNothing()
-    .returning({ receivedUs: points.receivedUs });
-  return new Set(stored.map((row) => row.receivedUs));
+    .returning({ memberId: points.memberId, id: points.id, receivedUs: points.receivedUs });
+  return new Map(stored.map((row) => [row.memberId + row.id, row.receivedUs]));
 }

@@ -4,6 +4,7 @@ import { recheckTime } from '../billing/recheck-time';
 import type { Purchase } from '../billing/verifier';
 import { endCheckout } from './checkouts';
 import type { LockedByMember } from './circle-lock';
+import { publish } from './news';
 import { subscriptions } from './schema/subscriptions';
 import { findSubscription } from './subscriptions';
 
@@ -18,36 +19,31 @@ interface Handover {
   movedAt: number | null;
 }
 
-/**
- * Sets the circle's tier from a verified purchase, and makes the caller its payer.
- * Gives the circle that has lost the purchase, if one has.
- */
-export async function applyPurchase(
-  locked: LockedByMember,
-  claim: Claim,
-): Promise<string | undefined> {
+/** Sets the circle's tier from a verified purchase, and makes the caller its payer. */
+export async function applyPurchase(locked: LockedByMember, claim: Claim): Promise<void> {
   const { tx, circle, me, now } = locked;
   const { receipt, purchase } = claim;
   // Two circles may claim one purchase at once, before it has any row to lock.
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${purchase.id}, 0))`);
+  await publish(tx, { kind: 'change', circleId: circle.id });
 
   const ofCircle = eq(subscriptions.circleId, circle.id);
-  const news = { ...purchase.verdict, recheckAt: recheckTime(purchase.verdict, now) };
+  const checked = { ...purchase.verdict, recheckAt: recheckTime(purchase.verdict, now) };
   if (purchase.verdict.status === 'expired') {
     await tx
       .update(subscriptions)
-      .set(news)
+      .set(checked)
       .where(and(ofCircle, eq(subscriptions.purchaseId, purchase.id)));
-    return undefined;
+    return;
   }
 
-  const paid = { ...news, receipt, purchaseId: purchase.id, payerMemberId: me.id };
+  const paid = { ...checked, receipt, purchaseId: purchase.id, payerMemberId: me.id };
   await endCheckout(locked);
   const renewed = await tx
     .update(subscriptions)
     .set(paid)
     .where(and(ofCircle, ofPurchase(purchase)));
-  if (renewed.rowCount === 1) return undefined;
+  if (renewed.rowCount === 1) return;
 
   if (tierOf(await findSubscription(tx, circle.id), now) === 'pro') {
     throw new Refusal('already_subscribed');
@@ -58,7 +54,7 @@ export async function applyPurchase(
     .insert(subscriptions)
     .values({ ...row, circleId: circle.id })
     .onConflictDoUpdate({ target: subscriptions.circleId, set: row });
-  return handover?.fromCircleId;
+  if (handover) await publish(tx, { kind: 'change', circleId: handover.fromCircleId });
 }
 
 function ofPurchase({ id, replacesId = id }: Purchase): SQL {

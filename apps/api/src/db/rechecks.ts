@@ -1,7 +1,9 @@
-import type { ReceiptVerdict } from '@homeport/shared';
+import { isDeepStrictEqual } from 'node:util';
+import { ReceiptVerdict } from '@homeport/shared';
 import { and, asc, eq, inArray, lte } from 'drizzle-orm';
 import { recheckTime, SOONEST_RECHECK_MS } from '../billing/recheck-time';
 import type { Database } from './database';
+import { publish } from './news';
 import { subscriptions } from './schema/subscriptions';
 
 const RECHECKS_AT_ONCE = 10;
@@ -27,14 +29,19 @@ export async function claimDueRechecks(db: Database, now: number): Promise<Reche
 }
 
 /** Does nothing if a phone has brought a newer verdict, or another purchase, since the claim. */
-export async function saveRecheck(
+export function saveRecheck(
   db: Database,
-  { circleId, claimedUntil }: Recheck,
+  claimed: Recheck,
   verdict: ReceiptVerdict,
   now: number,
 ): Promise<void> {
-  await db
-    .update(subscriptions)
-    .set({ ...verdict, recheckAt: recheckTime(verdict, now) })
-    .where(and(eq(subscriptions.circleId, circleId), eq(subscriptions.recheckAt, claimedUntil)));
+  const { circleId, claimedUntil } = claimed;
+  const hasChanged = !isDeepStrictEqual(verdict, ReceiptVerdict.parse(claimed));
+  return db.transaction(async (tx) => {
+    await tx
+      .update(subscriptions)
+      .set({ ...verdict, recheckAt: recheckTime(verdict, now) })
+      .where(and(eq(subscriptions.circleId, circleId), eq(subscriptions.recheckAt, claimedUntil)));
+    if (hasChanged) await publish(tx, { kind: 'change', circleId });
+  });
 }

@@ -1,12 +1,23 @@
-import { TRUST_TYPES, type Appended, type NewRecord, type RecordType } from '@homeport/shared';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import {
+  MAX_TRUST_BYTES,
+  Refusal,
+  TRUST_TYPES,
+  type Appended,
+  type NewRecord,
+  type RecordType,
+} from '@homeport/shared';
+import { and, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import type { LockedCircle } from './circle-lock';
 import { queuePushes } from './push-jobs';
 import { circles } from './schema/circles';
 import { records } from './schema/records';
 
-export function standingRecords(circleId: string, type: RecordType): SQL | undefined {
-  return and(eq(records.circleId, circleId), eq(records.type, type), sql`${records.isStanding}`);
+export function standingRecords(circleId: string, ...types: RecordType[]): SQL | undefined {
+  return and(
+    eq(records.circleId, circleId),
+    inArray(records.type, types),
+    sql`${records.isStanding}`,
+  );
 }
 
 export async function hasRecord({ tx, circle }: LockedCircle, id: string): Promise<boolean> {
@@ -22,6 +33,7 @@ export async function appendRecord(
   const { tx, circle, now } = locked;
   const { id, type, envelope, subject } = incoming;
   if (await hasRecord(locked, id)) return undefined;
+  if (type === 'card') await requireRoomForCard(locked);
 
   const previousTs = circle.lastRecordTs;
   const record = { id, type, envelope, senderId, ts: Math.max(now, previousTs + 1) };
@@ -33,6 +45,17 @@ export async function appendRecord(
   circle.lastRecordTs = record.ts;
   await queuePushes(locked, incoming, senderId);
   return { record, previousTs };
+}
+
+/** A rotation is never refused for room, or a member could block their own removal. */
+async function requireRoomForCard({ tx, circle }: LockedCircle): Promise<void> {
+  const [used] = await tx
+    .select({ bytes: sum(sql`octet_length(${records.envelope})`) })
+    .from(records)
+    .where(standingRecords(circle.id, ...TRUST_TYPES));
+  if (Number(used?.bytes) > MAX_TRUST_BYTES) {
+    throw new Refusal('too_large', 'This circle has changed too many times. Start a new one.');
+  }
 }
 
 /** Retires what the record replaces, and says whether it stands itself. */

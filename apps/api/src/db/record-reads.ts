@@ -2,13 +2,14 @@ import {
   HISTORY_TYPES,
   historyStartTs,
   RECORDS_PER_PAGE,
+  TRUST_TYPES,
   type RecordPage,
-  type RecordType,
   type StoredRecord,
 } from '@homeport/shared';
-import { and, asc, eq, gt, gte, inArray, lte, notInArray, or, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, inArray, lte, notInArray, or, sql } from 'drizzle-orm';
 import type { Caller } from './circle-lock';
 import type { Database, Queryable } from './database';
+import { standingRecords } from './record-log';
 import { readRoster, requireSeat } from './rosters';
 import { circles } from './schema/circles';
 import { records } from './schema/records';
@@ -18,17 +19,27 @@ const { id, type, senderId, ts, envelope } = records;
 const STORED_RECORD = { id, type, senderId, ts, envelope };
 const IS_STANDING = sql`${records.isStanding}`;
 
-export async function readStandingRecords(
+export async function readTrustRecords(
   db: Queryable,
   circleId: string,
-  types: RecordType[],
   afterTs: number,
 ): Promise<StoredRecord[]> {
   return db
     .select(STORED_RECORD)
     .from(records)
-    .where(and(eq(records.circleId, circleId), inArray(type, types), IS_STANDING, gt(ts, afterTs)))
+    .where(and(standingRecords(circleId, ...TRUST_TYPES), gt(ts, afterTs)))
     .orderBy(asc(ts));
+}
+
+/** The newest page of them. The log brings any others. */
+export async function readLiveAlerts(db: Queryable, circleId: string): Promise<StoredRecord[]> {
+  const newestFirst = await db
+    .select(STORED_RECORD)
+    .from(records)
+    .where(standingRecords(circleId, 'alert'))
+    .orderBy(desc(ts))
+    .limit(RECORDS_PER_PAGE);
+  return newestFirst.reverse();
 }
 
 /** The circle's current state, and its history from the day that the caller joined. */

@@ -1,23 +1,22 @@
-import { Refusal, type Appended, type NewRecord } from '@homeport/shared';
+import { Refusal, type NewRecord } from '@homeport/shared';
 import type { LockedByMember } from './circle-lock';
 import { deleteHoldsOfPlace } from './holds';
 import { requireCurrentKey, requireKnownKey } from './key-version';
+import { publish } from './news';
 import { appendRecord, hasRecord, standingRecords } from './record-log';
 import { records } from './schema/records';
 import { findLimits } from './subscriptions';
 
 /** Stores a record from a member's outbox, if the rules of its type allow. */
-export async function putRecord(
-  locked: LockedByMember,
-  record: NewRecord,
-): Promise<Appended | undefined> {
-  if (await hasRecord(locked, record.id)) return undefined;
+export async function putRecord(locked: LockedByMember, record: NewRecord): Promise<void> {
+  if (await hasRecord(locked, record.id)) return;
   if (record.type === 'rotation') throw new Refusal('bad_request', 'A rotation has its own route.');
 
   const requireKey = record.type === 'alert' ? requireKnownKey : requireCurrentKey;
   requireKey(record.envelope, locked.circle.keyVersion);
   if (record.type === 'place') await admitPlaceEdit(locked, record);
-  return appendRecord(locked, locked.me.id, record);
+  const appended = await appendRecord(locked, locked.me.id, record);
+  if (appended) await publish(locked.tx, { kind: 'record', circleId: locked.circle.id, appended });
 }
 
 async function admitPlaceEdit(locked: LockedByMember, { subject }: NewRecord): Promise<void> {

@@ -4,6 +4,7 @@ import type { CircleRow, LockedByMember } from './circle-lock';
 import type { Queryable } from './database';
 import { requireCurrentKey } from './key-version';
 import { unseatMember } from './members';
+import { publish } from './news';
 import { appendRecord } from './record-log';
 import { circles, invites } from './schema/circles';
 
@@ -24,11 +25,11 @@ export async function isRotationDue(
   return circle.keyWasInInvite && (await countOpenInvites(db, circle.id, now)) === 0;
 }
 
-/** Moves the circle to its next key. Gives the device of the member it removed, if any. */
+/** Moves the circle to its next key. */
 export async function rotateKey(
   locked: LockedByMember,
   { record, seatIds, removedId }: NewRotation,
-): Promise<string | undefined> {
+): Promise<void> {
   const { tx, circle, members, me, now } = locked;
   requireCurrentKey(record.envelope, circle.keyVersion);
   const sawEveryone =
@@ -43,7 +44,7 @@ export async function rotateKey(
     .update(circles)
     .set({ keyVersion: circle.keyVersion + 1, keyWasInInvite: false, keyIsWithLeaver: false })
     .where(eq(circles.id, circle.id));
-  return removedDeviceId;
+  await publish(tx, { kind: 'change', circleId: circle.id, isNewKey: true, removedDeviceId });
 }
 
 async function removeMember(locked: LockedByMember, memberId: string): Promise<string> {

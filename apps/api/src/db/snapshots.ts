@@ -1,9 +1,9 @@
-import { historyStartTs, sharingStateOf, TRUST_TYPES, type Snapshot } from '@homeport/shared';
+import { historyStartTs, sharingStateOf, type Snapshot } from '@homeport/shared';
 import { eq } from 'drizzle-orm';
 import type { Caller } from './circle-lock';
 import type { Database, Transaction } from './database';
 import { readLatestPoints } from './point-reads';
-import { readStandingRecords } from './record-reads';
+import { readLiveAlerts, readTrustRecords } from './record-reads';
 import { readRoster, requireSeat } from './rosters';
 import { isRotationDue } from './rotations';
 import { circles } from './schema/circles';
@@ -34,8 +34,8 @@ async function readParts(
     rotationDue: circle !== undefined && (await isRotationDue(tx, circle, now)),
     subscription,
     seats: roster.map(({ deviceId, keyVersion, ...seat }) => seat),
-    trustRecords: await readStandingRecords(tx, circleId, TRUST_TYPES, trustTs),
-    liveAlerts: await readStandingRecords(tx, circleId, ['alert'], 0),
+    trustRecords: await readTrustRecords(tx, circleId, trustTs),
+    liveAlerts: await readLiveAlerts(tx, circleId),
     latestPoints: await readLatestPoints(tx, sharingIds, historyStartTs(subscription, now)),
   };
 }

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { MINUTE_MS, ReceiptVerdict } from '@homeport/shared';
 import { acknowledgePurchase, verifyReceipt } from '../billing/verify-receipt';
 import { claimDueRechecks, saveRecheck, type Recheck } from '../db/rechecks';
@@ -21,16 +20,12 @@ export const recheckReceipts: Job = {
 
 /** A store that is slow or refuses changes nothing: the subscription runs out as it would have. */
 async function recheck(relay: Relay, due: Recheck): Promise<void> {
-  const { db, clock, log, announce } = relay;
+  const { db, clock, log } = relay;
   const note = (error: unknown): void =>
     log.warn({ error }, 'a stored receipt will be tried again');
 
   const known = ReceiptVerdict.parse(due);
   const purchase = due.receipt && (await verifyReceipt(relay, due.receipt).catch(note));
   await saveRecheck(db, due, purchase?.verdict ?? known, clock.now());
-  if (!purchase) return;
-
-  const { circleId } = due;
-  if (!isDeepStrictEqual(purchase.verdict, known)) await announce.change({ circleId });
-  await acknowledgePurchase(relay, purchase).catch(note);
+  if (purchase) await acknowledgePurchase(relay, purchase).catch(note);
 }

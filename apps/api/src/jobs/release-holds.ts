@@ -6,11 +6,9 @@ export const releaseHolds: Job = {
   name: 'release held alerts',
   intervalMs: SECOND_MS,
 
-  async run({ db, clock, announce }, stopping) {
+  async run({ db, clock }, stopping) {
     while (!stopping.aborted) {
-      const settled = await settleDueHold(db, clock.now());
-      if (!settled) return;
-      if (settled.released) await announce.record(settled.circleId, settled.released);
+      if (!(await settleDueHold(db, clock.now()))) return;
     }
   },
 };

@@ -12,7 +12,7 @@ import { callerOf } from './caller';
 const RECEIPTS_PER_MINUTE = 20;
 
 export function billingRoutes(api: Api, relay: Relay): void {
-  const { db, clock, verifiers, announce } = relay;
+  const { db, clock, verifiers, feed } = relay;
   const receiptQuota = createQuota(clock, RECEIPTS_PER_MINUTE, MINUTE_MS);
   const ofCircle = { schema: { params: CircleParams } };
 
@@ -42,12 +42,11 @@ export function billingRoutes(api: Api, relay: Relay): void {
         await asMember(db, callerOf(request, clock), mayHavePaid ? prolongCheckout : endCheckout);
         throw error;
       });
-      const formerCircleId = await asMember(db, callerOf(request, clock), (locked) =>
+      await asMember(db, callerOf(request, clock), (locked) =>
         applyPurchase(locked, { ...request.body, purchase }),
       );
 
-      await announce.change({ circleId });
-      if (formerCircleId) await announce.change({ circleId: formerCircleId });
+      await feed.catchUp();
       await acknowledgePurchase(relay, purchase);
       return purchase.verdict;
     },

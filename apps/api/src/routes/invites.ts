@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import {
   CircleParams,
   HOUR_MS,
@@ -19,7 +20,7 @@ interface GuessRequest {
   body: { lookupId: string };
 }
 
-export function inviteRoutes(api: Api, { db, clock, settings, announce }: Relay): void {
+export function inviteRoutes(api: Api, { db, clock, settings, feed }: Relay): void {
   const vault = createInviteVault(settings.INVITE_SECRET);
   const wrongGuesses = createQuota(clock, settings.FAILED_LOOKUPS_PER_HOUR, HOUR_MS);
 
@@ -28,7 +29,7 @@ export function inviteRoutes(api: Api, { db, clock, settings, announce }: Relay)
     { deviceId, ip, body }: GuessRequest,
     attempt: (claim: InviteClaim) => Promise<Result>,
   ): Promise<Result> {
-    const guessers = [deviceId, ip];
+    const guessers = [deviceId, normalizeIP(ip)];
     guessers.forEach(wrongGuesses.spend);
     const lookupHash = vault.hashLookupId(body.lookupId);
     try {
@@ -61,8 +62,8 @@ export function inviteRoutes(api: Api, { db, clock, settings, announce }: Relay)
   });
 
   api.post('/v1/invites/join', { schema: { body: Joining } }, async (request, reply) => {
-    const circleId = await guess(request, (claim) => joinCircle(db, claim, request.body));
-    await announce.change({ circleId });
+    await guess(request, (claim) => joinCircle(db, claim, request.body));
+    await feed.catchUp();
     return reply.code(204).send();
   });
 }

@@ -5,16 +5,13 @@ import { rotateKey } from '../db/rotations';
 import type { Api, Relay } from '../relay';
 import { callerOf } from './caller';
 
-export function memberRoutes(api: Api, { db, clock, announce }: Relay): void {
+export function memberRoutes(api: Api, { db, clock, feed }: Relay): void {
   api.post(
     '/v1/circles/:circleId/rotations',
     { schema: { params: CircleParams, body: NewRotation } },
     async (request, reply) => {
-      const caller = callerOf(request, clock);
-      const removedDeviceId = await asMember(db, caller, (locked) =>
-        rotateKey(locked, request.body),
-      );
-      await announce.change({ circleId: caller.circleId, isNewKey: true, removedDeviceId });
+      await asMember(db, callerOf(request, clock), (locked) => rotateKey(locked, request.body));
+      await feed.catchUp();
       return reply.code(204).send();
     },
   );
@@ -24,7 +21,7 @@ export function memberRoutes(api: Api, { db, clock, announce }: Relay): void {
     { schema: { params: CircleParams } },
     async (request, reply) => {
       await asMember(db, callerOf(request, clock), leaveCircle);
-      await announce.change({ circleId: request.params.circleId });
+      await feed.catchUp();
       return reply.code(204).send();
     },
   );
@@ -37,7 +34,7 @@ export function memberRoutes(api: Api, { db, clock, announce }: Relay): void {
       await asMember(db, callerOf(request, clock), (locked) =>
         setLost(locked, memberId, request.body),
       );
-      await announce.change({ circleId });
+      await feed.catchUp();
       return reply.code(204).send();
     },
   );

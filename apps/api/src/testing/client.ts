@@ -6,9 +6,17 @@ import WebSocket from 'ws';
 import { primitives } from '../auth/primitives';
 
 /** Has a real header, and noise where the ciphertext would be. The server cannot tell. */
-export function sealed(keyVersion = 1) {
-  const bytes = Buffer.concat([Buffer.of(1, 0, 0, 0, keyVersion), randomBytes(348)]);
+export function sealed(keyVersion = 1, bodyBytes = 348) {
+  const bytes = Buffer.concat([Buffer.of(1, 0, 0, 0, keyVersion), randomBytes(bodyBytes)]);
   return { id: randomUUID(), envelope: bytes.toString('base64') };
+}
+
+export function pointAct(circleId, point = sealed()) {
+  return { type: 'location.put', circleId, points: [point] };
+}
+
+export function recordAct(circleId, type, record = sealed()) {
+  return { type: 'record.put', circleId, record: { ...record, type } };
 }
 
 export async function call(url, { body, token } = {}) {
@@ -33,10 +41,11 @@ export async function registrationFor(url, keys) {
 export async function newClient(url) {
   const keys = newKeys();
   const { token } = await call(`${url}/v1/devices`, { body: await registrationFor(url, keys) });
+  return { keys, token, memberId: randomUUID(), ...requestsTo(url, token) };
+}
+
+export function requestsTo(url, token) {
   return {
-    keys,
-    token,
-    memberId: randomUUID(),
     get: (path) => call(url + path, { token }),
     post: (path, body = {}) => call(url + path, { token, body }),
   };
@@ -73,5 +82,31 @@ export async function openSocket(url, token) {
   const next = async () => JSON.parse(String((await messages.next()).value[0]));
   send({ type: 'hello', token });
   await Promise.race([next(), closeCode]);
-  return { socket, send, next, closeCode };
+
+  /** Every frame that the server has sent so far, and that `next` has not taken. */
+  async function unread() {
+    send({ type: 'ping' });
+    const frames = [];
+    for (let frame = await next(); frame.type !== 'pong'; frame = await next()) frames.push(frame);
+    return frames;
+  }
+  return { socket, send, next, unread, closeCode };
+}
+
+/** The same device, with its socket open at one instance and its requests going there. */
+export async function connectAt(url, client) {
+  return { ...client, ...requestsTo(url, client.token), ...(await openSocket(url, client.token)) };
+}
+
+/** Ada's circle, with Ben in it. */
+export async function connectedPair(adaUrl, benUrl = adaUrl) {
+  const { circleId, path, clients } = await newCircle(benUrl, 2);
+  // This is refused, but only once Ada's instance has passed on the news of the joining.
+  await requestsTo(adaUrl, clients[0].token).post('/v1/acts', pointAct(randomUUID()));
+  const ada = await connectAt(adaUrl, clients[0]);
+  const ben = await connectAt(benUrl, clients[1]);
+  const seatIds = [ada.memberId, ben.memberId];
+  const removeBen = () =>
+    ada.post(`${path}/rotations`, { record: sealed(), seatIds, removedId: ben.memberId });
+  return { circleId, path, ada, ben, removeBen };
 }

@@ -1,42 +1,42 @@
-import { CLOSE_CODES, MAX_BODY_BYTES, MINUTE_MS, repeat, SOCKET_PATH } from '@homeport/shared';
-import { WebSocketServer, type WebSocket } from 'ws';
+import proxyAddr from '@fastify/proxy-addr';
+import { normalizeIP } from '@fastify/rate-limit';
+import { CLOSE_CODES, MAX_BODY_BYTES, MINUTE_MS, SOCKET_PATH } from '@homeport/shared';
+import { WebSocketServer } from 'ws';
+import { createQuota } from '../auth/quota';
 import type { Api, Relay } from '../relay';
-import { awaitHello } from './handshake';
-
-const SWEEP_INTERVAL_MS = MINUTE_MS;
+import { createHandshake } from './handshake';
+import { createSessions } from './sessions';
 
 export function acceptSockets(api: Api, relay: Relay): void {
+  const { clock, log, settings } = relay;
+  const isTrusted = proxyAddr.compile(settings.TRUSTED_PROXIES);
+  const openings = createQuota(clock, settings.REQUESTS_PER_MINUTE, MINUTE_MS);
+  const sessions = createSessions(relay);
+  const awaitHello = createHandshake(relay, sessions);
   const server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
     maxPayload: MAX_BODY_BYTES,
   });
-  const unanswered = new WeakSet<WebSocket>();
+
+  // `ws` closes the socket itself after an oversized or malformed frame.
+  const onError = (error: Error): void => log.debug({ error }, 'socket failed');
 
   api.server.on('upgrade', (request, stream, head) => {
+    const address = request.socket.remoteAddress && normalizeIP(proxyAddr(request, isTrusted));
+    if (!address || !openings.trySpend(address)) return stream.destroy();
     server.handleUpgrade(request, stream, head, (socket) => {
-      // `ws` closes the socket itself after an oversized or malformed frame.
-      socket.on('error', (error) => relay.log.debug({ error }, 'socket failed'));
-      socket.on('pong', () => unanswered.delete(socket));
-      awaitHello(socket, relay);
+      socket.on('error', onError);
+      awaitHello(socket, stream);
     });
   });
 
-  // The phone's system answers these pings even while the app's own timers are stopped.
-  const stopSweeping = repeat(relay.clock, SWEEP_INTERVAL_MS, () => {
-    for (const socket of server.clients) {
-      if (unanswered.has(socket)) socket.terminate();
-      else socket.ping();
-      unanswered.add(socket);
-    }
-  });
-
   api.addHook('preClose', async () => {
-    stopSweeping();
     server.close();
     for (const socket of server.clients) {
       socket.close(CLOSE_CODES.goingAway, 'The server is restarting.');
       socket.terminate();
     }
+    await sessions.stop();
   });
 }

@@ -1,26 +1,17 @@
 import { CLOSE_CODES, MAX_BODY_BYTES, MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { newCircle, openSocket, sealed } from '../testing/client';
+import { connectedPair, openSocket, pointAct, recordAct, sealed } from '../testing/client';
 import { createTestRelay } from '../testing/test-relay';
 
 const ACTS_PER_MINUTE = 5;
 const MESSAGE_TOO_BIG = 1009;
 const relay = createTestRelay({ settings: { ACTS_PER_MINUTE } });
 
-async function connectedPair() {
-  const { circleId, path, clients } = await newCircle(relay.url, 2);
-  const [ada, ben] = await Promise.all(
-    clients.map(async (client) => ({ ...client, ...(await openSocket(relay.url, client.token)) })),
-  );
-  const pointAct = (point = sealed()) => ({ type: 'location.put', circleId, points: [point] });
-  return { circleId, path, ada, ben, pointAct };
-}
-
 async function pairWithAdaOverHerLimit() {
   relay.clock.jump(MINUTE_MS);
-  const pair = await connectedPair();
+  const pair = await connectedPair(relay.url);
   for (let count = 0; count < ACTS_PER_MINUTE; count++)
-    await pair.ada.post('/v1/acts', pair.pointAct());
+    await pair.ada.post('/v1/acts', pointAct(pair.circleId));
   return pair;
 }
 
@@ -32,24 +23,24 @@ describe('a socket', () => {
   });
 
   it('acknowledges a point by its ref', async () => {
-    const { ada, pointAct } = await connectedPair();
+    const { ada, circleId } = await connectedPair(relay.url);
 
-    ada.send({ type: 'act', ref: 7, act: pointAct() });
+    ada.send({ type: 'act', ref: 7, act: pointAct(circleId) });
 
     expect(await ada.next()).toEqual({ type: 'answer', ref: 7 });
   });
 
   it('forwards a point to the other members', async () => {
-    const { ada, ben, pointAct } = await connectedPair();
+    const { ada, ben, circleId } = await connectedPair(relay.url);
     const point = sealed();
 
-    ada.send({ type: 'act', ref: 1, act: pointAct(point) });
+    ada.send({ type: 'act', ref: 1, act: pointAct(circleId, point) });
 
     expect(await ben.next()).toMatchObject({ type: 'location.put', points: [point] });
   });
 
   it('refuses a bad act by its ref', async () => {
-    const { ada } = await connectedPair();
+    const { ada } = await connectedPair(relay.url);
 
     ada.send({ type: 'act', ref: 2, act: { type: 'location.put' } });
 
@@ -57,7 +48,7 @@ describe('a socket', () => {
   });
 
   it('is closed by a frame that is not JSON', async () => {
-    const { ada } = await connectedPair();
+    const { ada } = await connectedPair(relay.url);
 
     ada.send('{');
 
@@ -65,7 +56,7 @@ describe('a socket', () => {
   });
 
   it('is closed by an oversized frame', async () => {
-    const { ada } = await connectedPair();
+    const { ada } = await connectedPair(relay.url);
 
     ada.send('x'.repeat(MAX_BODY_BYTES + 1));
 
@@ -73,7 +64,7 @@ describe('a socket', () => {
   });
 
   it("outlives another phone's bad frame", async () => {
-    const { ada, ben } = await connectedPair();
+    const { ada, ben } = await connectedPair(relay.url);
     ada.send('{');
     await ada.closeCode;
 
@@ -83,7 +74,7 @@ describe('a socket', () => {
   });
 
   it("gives way to its device's newer socket", async () => {
-    const { ada } = await connectedPair();
+    const { ada } = await connectedPair(relay.url);
 
     await openSocket(relay.url, ada.token);
 
@@ -91,11 +82,10 @@ describe('a socket', () => {
   });
 
   it('hears no more points once its member is removed', async () => {
-    const { path, ada, ben, pointAct } = await connectedPair();
-    const seatIds = [ada.memberId, ben.memberId];
-    await ada.post(`${path}/rotations`, { record: sealed(), seatIds, removedId: ben.memberId });
+    const { ada, ben, circleId, removeBen } = await connectedPair(relay.url);
+    await removeBen();
 
-    await ada.post('/v1/acts', pointAct(sealed(2)));
+    await ada.post('/v1/acts', pointAct(circleId, sealed(2)));
     ben.send({ type: 'ping' });
 
     expect([await ben.next(), await ben.next()]).toMatchObject([
@@ -107,17 +97,14 @@ describe('a socket', () => {
 
 describe('a device over its rate limit', () => {
   it('has its points refused', async () => {
-    const { ada, pointAct } = await pairWithAdaOverHerLimit();
+    const { ada, circleId } = await pairWithAdaOverHerLimit();
 
-    expect(await ada.post('/v1/acts', pointAct())).toMatchObject({ status: 429 });
+    expect(await ada.post('/v1/acts', pointAct(circleId))).toMatchObject({ status: 429 });
   });
 
   it('can still send an alert', async () => {
     const { ada, circleId } = await pairWithAdaOverHerLimit();
-    const record = { ...sealed(), type: 'alert' };
 
-    expect(await ada.post('/v1/acts', { type: 'record.put', circleId, record })).toEqual({
-      status: 204,
-    });
+    expect(await ada.post('/v1/acts', recordAct(circleId, 'alert'))).toEqual({ status: 204 });
   });
 });

@@ -6,6 +6,9 @@ const MAX_UNREAD_BYTES = 512 * 1024;
 /** The one socket of each device that is connected to this instance. */
 export interface Sockets {
   add(deviceId: string, socket: WebSocket): void;
+  remove(deviceId: string, socket: WebSocket): void;
+  has(deviceId: string): boolean;
+  count(): number;
   sendToAll(deviceIds: string[], frame: RelayFrame): void;
   /** Makes every phone reconnect, and so catch up. */
   closeAll(): void;
@@ -15,12 +18,16 @@ export function createSockets(): Sockets {
   const byDevice = new Map<string, WebSocket>();
 
   return {
+    has: (deviceId) => byDevice.has(deviceId),
+    count: () => byDevice.size,
+
     add(deviceId, socket) {
       byDevice.get(deviceId)?.close(CLOSE_CODES.replaced, 'This device opened a newer socket.');
       byDevice.set(deviceId, socket);
-      socket.once('close', () => {
-        if (byDevice.get(deviceId) === socket) byDevice.delete(deviceId);
-      });
+    },
+
+    remove(deviceId, socket) {
+      if (byDevice.get(deviceId) === socket) byDevice.delete(deviceId);
     },
 
     sendToAll(deviceIds, frame) {
