@@ -8,8 +8,12 @@ import {
 
 // The importer, run from source. It uses DATABASE_URL, or else the database of `npm run dev`.
 const url = developmentUrl();
-await createDatabaseIfMissing(url).catch((error: unknown) => {
-  console.error(explainNoDatabase(url, error));
-  process.exit(1);
-});
+
+// A database that is named must exist, or a mistyped name would swallow the import.
+if (!process.env.DATABASE_URL) {
+  await createDatabaseIfMissing(url).catch((error: unknown) => {
+    console.error(explainNoDatabase(url, error));
+    process.exit(1);
+  });
+}
 await runImporter(url.href, MIGRATIONS_FOLDER);

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, max, ne, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database, Transaction } from './database';
 import { blocks, helpSites, houses, names, sources } from './schema/gazetteer';
@@ -53,6 +53,11 @@ async function insertBatch(tx: Transaction, table: PgTable, rows: object[]): Pro
 
 export function allSources(db: Database): Promise<Source[]> {
   return db.select().from(sources).orderBy(sources.name);
+}
+
+/** Changes with every import or removal. */
+export async function currentEdition(db: Database): Promise<string> {
+  return JSON.stringify(await db.select({ count: count(), lastId: max(sources.id) }).from(sources));
 }
 
 /** Says whether there was anything of that name. The towns of the world stay. */

@@ -12,7 +12,7 @@ interface Entry {
   freshUntil: number;
 }
 
-export interface CellRequest<Cell> {
+interface CellRequest<Cell> {
   key: string;
   download(): Promise<Cell>;
   freshForMs(cell: Cell): number;
