@@ -5,7 +5,6 @@ import { isNumber, plainWords, spellingsOf, standardWord, standardWords } from '
 // that someone types can act as syntax in a tsvector or a tsquery.
 
 const MAX_WORDS = 12;
-const MIN_PREFIX_CHARS = 3;
 
 const whereTerm = (word: string): string => `@${word}`;
 const otherNameTerm = (words: string[]): string => `=${words.join('_')}`;
@@ -36,7 +35,7 @@ export function phraseOf(text: string): Phrase | undefined {
 
   // A number need not match, so that a missing house still finds its street.
   const needed = typed.every(isNumber) ? typed : typed.filter((word) => !isNumber(word));
-  const isUnfinished = needed.at(-1) === typed.at(-1) && typed.join('').length >= MIN_PREFIX_CHARS;
+  const isUnfinished = needed.at(-1) === typed.at(-1) && isEnoughToComplete(typed, needed);
   const choices = needed.map((word, index) =>
     isUnfinished && index === needed.length - 1
       ? [standardWord(word), `${word}:*`]
@@ -59,6 +58,11 @@ export function phraseOf(text: string): Phrase | undefined {
     matchesName: allOf(inName),
     matchesOtherName,
   };
+}
+
+/** Three letters, or two after a house number. Fewer would match much of the world. */
+function isEnoughToComplete(typed: string[], needed: string[]): boolean {
+  return typed.join('').length >= 3 && needed.join('').length >= 2;
 }
 
 function anyOf(queries: string[]): string {
