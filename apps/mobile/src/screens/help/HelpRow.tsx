@@ -43,7 +43,7 @@ function HospitalBadges({ place }: { place: NearbyPlace }): ReactNode {
       {hasEmergencyRoom && <Badge label="Emergency room" glyph={Ambulance} tone="alarm" />}
       {hasEmergencyRoom === false && <Badge label="No emergency room" glyph={Ban} tone="caution" />}
       {hasEmergencyRoom === undefined && (
-        <Badge label="May have no emergency room" glyph={Info} tone="secondary" />
+        <Badge label="Emergency room unknown" glyph={Info} tone="secondary" />
       )}
     </View>
   );
