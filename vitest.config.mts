@@ -6,6 +6,8 @@ const JOURNEYS = 'apps/mobile/e2e/*.test.ts';
 export default defineConfig({
   test: {
     env: { TZ: 'UTC' },
+    // No module holds state or is mocked, so a worker can load each one once for all its files.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000, interval: 10 } },

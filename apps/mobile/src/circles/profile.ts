@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { longestMonth } from './birthday-dates';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 export const MemberColor = z.enum([
   'sky',

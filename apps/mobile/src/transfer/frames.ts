@@ -3,7 +3,7 @@ import { SECOND_MS, type Clock } from '@homeport/shared';
 import type { Pipe } from '../ports/local-network';
 import { TransferError } from './failures';
 
-export const MAX_FRAME_BYTES = 512 * 1024;
+const MAX_FRAME_BYTES = 512 * 1024;
 const LENGTH_BYTES = 4;
 const USUAL_WAIT_MS = 30 * SECOND_MS;
 

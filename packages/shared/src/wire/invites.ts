@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_INVITE_CHARS } from '../limits';
-import { Base64, Bytes32, Id, Timestamp } from './fields';
+import { Base64, Bytes32, Id } from './fields';
 import { SealedRecord } from './records';
 
 export const InviteLookup = z.object({ lookupId: Bytes32 });
@@ -10,8 +10,6 @@ export const NewInvite = InviteLookup.extend({
   keyVersion: z.int().min(1),
 });
 export type NewInvite = z.infer<typeof NewInvite>;
-
-export const InviteReply = z.object({ expiresAt: Timestamp });
 
 export const FoundInvite = z.object({ sealed: Base64 });
 
