@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MAX_ACTS_IN_FLIGHT, MAX_BODY_BYTES, MINUTE_MS, Refusal } from '@homeport/shared';
-import Fastify from 'fastify';
+import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { limitInFlight } from './auth/limit-in-flight';
 import { createQuota } from './auth/quota';
@@ -94,19 +94,24 @@ function assemble(parts: RelayParts): Relay {
 }
 
 async function createApi({ log, settings }: RelayParts): Promise<Api> {
+  function refuse(error: unknown, _request: FastifyRequest, reply: FastifyReply): FastifyReply {
+    const refusal = refusalOf(error, log);
+    return reply.code(refusal.status).send(refusal.toBody());
+  }
+
   // Fastify gets no logger: a line for each request would be a record of who moved when.
   const api = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 2 * MINUTE_MS,
     connectionTimeout: 2 * MINUTE_MS,
+    frameworkErrors: refuse,
+    // A request that comes while the server stops is served, where Fastify would refuse it.
+    return503OnClosing: false,
     trustProxy: settings.TRUSTED_PROXIES,
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
-  api.setErrorHandler((error, _request, reply) => {
-    const refusal = refusalOf(error, log);
-    return reply.code(refusal.status).send(refusal.toBody());
-  });
+  api.setErrorHandler(refuse);
   api.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is no such route.');
   });

@@ -14,6 +14,16 @@ describe('readSettings', () => {
     ]);
   });
 
+  it('reads a list of proxies as people type it', () => {
+    const { settings } = readSettings({ ...GOOD, TRUSTED_PROXIES: 'Loopback, 10.0.0.0/8 ::1,' });
+
+    expect(settings.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8', '::1']);
+  });
+
+  it.each(['true', '0.0.0.0/0'])('refuses to trust %s as a proxy', (TRUSTED_PROXIES) => {
+    expect(readSettings({ ...GOOD, TRUSTED_PROXIES }).problems).toHaveLength(1);
+  });
+
   it('takes a blank setting as not set', () => {
     expect(readSettings({ ...GOOD, PORT: ' ' }).settings.PORT).toBe(8080);
   });
