@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock, SealedPoint, StoredPoint } from '@homeport/shared';
 import { sql } from 'drizzle-orm';
 import type { Database } from './database';
@@ -6,6 +7,8 @@ import { points, US_PER_MS } from './schema/points';
 
 /** Delivering one insert's points holds the event loop, and an SOS may be waiting for it. */
 const MAX_BATCHES_PER_INSERT = 250;
+/** An insert costs as much as many points, so under load it waits for company. */
+const GATHER_MS = 10;
 
 interface Batch {
   circleId: string;
@@ -47,6 +50,7 @@ export function createPointWriter(parts: WriterParts): PointWriter {
       } catch (error) {
         for (const { reject } of group) reject(error);
       }
+      if (group.length > 1 && waiting.length < MAX_BATCHES_PER_INSERT) await sleep(GATHER_MS);
     }
     isInserting = false;
   }
