@@ -4,14 +4,28 @@ import {
   type NewCircle,
   type SealedRecord,
 } from '@homeport/shared';
-import { eq } from 'drizzle-orm';
-import { lockCircle, type LockedCircle } from './circle-lock';
-import type { Database } from './database';
+import { eq, sql } from 'drizzle-orm';
+import { lockCircle, type CircleRow, type LockedCircle } from './circle-lock';
+import type { Database, Queryable } from './database';
 import { requireCurrentKey } from './key-version';
 import { publish } from './news';
+import { prepared } from './prepared';
 import { appendRecord } from './record-log';
 import { circles, members } from './schema/circles';
 import { devices } from './schema/devices';
+
+const circleById = prepared('circle', (db) =>
+  db
+    .select()
+    .from(circles)
+    .where(eq(circles.id, sql.placeholder('circleId'))),
+);
+
+export async function requireCircle(db: Queryable, circleId: string): Promise<CircleRow> {
+  const [circle] = await circleById(db).execute({ circleId });
+  if (!circle) throw new Refusal('not_a_member');
+  return circle;
+}
 
 export async function createCircle(
   db: Database,

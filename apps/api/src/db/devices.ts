@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, type Registration } from '@homeport/shared';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { publish } from './news';
+import { prepared } from './prepared';
 import { members } from './schema/circles';
 import { challenges, devices } from './schema/devices';
 
@@ -45,11 +46,15 @@ export async function saveDevice(
   return saved.length > 0;
 }
 
-export async function findDeviceId(db: Database, tokenHash: string): Promise<string | undefined> {
-  const [device] = await db
+const deviceOfToken = prepared('device of token', (db) =>
+  db
     .select({ id: devices.id })
     .from(devices)
-    .where(eq(devices.tokenHash, tokenHash));
+    .where(eq(devices.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+export async function findDeviceId(db: Database, tokenHash: string): Promise<string | undefined> {
+  const [device] = await deviceOfToken(db).execute({ tokenHash });
   return device?.id;
 }
 

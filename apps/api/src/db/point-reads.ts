@@ -5,33 +5,40 @@ import {
   type PointPage,
   type StoredPoint,
 } from '@homeport/shared';
-import { and, asc, desc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Caller } from './circle-lock';
 import type { Database, Queryable } from './database';
 import type { PointIds } from './news';
+import { prepared } from './prepared';
 import { readRoster, requireSeat } from './rosters';
 import { members } from './schema/circles';
 import { points, US_PER_MS } from './schema/points';
 import { findSubscription } from './subscriptions';
 
-export async function readLatestPoints(
+const IS_NEWER = gt(points.receivedUs, sql.placeholder('afterUs'));
+
+const latestPoints = prepared('latest points', (db) => {
+  const latest = db
+    .select()
+    .from(points)
+    .where(and(eq(points.memberId, members.id), IS_NEWER))
+    .orderBy(desc(points.receivedUs))
+    .limit(1)
+    .as('latest');
+  const { id, memberId, receivedUs, envelope } = latest;
+  return db
+    .select({ id, memberId, receivedUs, envelope })
+    .from(members)
+    .crossJoinLateral(latest)
+    .where(sql`${members.id} = any(${sql.placeholder('memberIds')})`);
+});
+
+export function readLatestPoints(
   db: Queryable,
   memberIds: string[],
   keptFromTs: number,
 ): Promise<StoredPoint[]> {
-  const latest = db
-    .select()
-    .from(points)
-    .where(and(eq(points.memberId, members.id), gt(points.receivedUs, keptFromTs * US_PER_MS)))
-    .orderBy(desc(points.receivedUs))
-    .limit(1)
-    .as('latest');
-  const rows = await db
-    .select()
-    .from(members)
-    .crossJoinLateral(latest)
-    .where(inArray(members.id, memberIds));
-  return rows.map((row) => row.latest);
+  return latestPoints(db).execute({ memberIds, afterUs: keptFromTs * US_PER_MS });
 }
 
 /** Gives them by member id and point id. */
@@ -50,6 +57,15 @@ export async function readPointsById(
   return new Map(found.map((point) => [point.memberId + point.id, point]));
 }
 
+const pointPage = prepared('point page', (db) =>
+  db
+    .select()
+    .from(points)
+    .where(and(eq(points.memberId, sql.placeholder('memberId')), IS_NEWER))
+    .orderBy(asc(points.receivedUs))
+    .limit(POINTS_PER_PAGE),
+);
+
 /** One member's points since the caller joined, within the tier's window. None while paused. */
 export async function readPointPage(
   db: Database,
@@ -64,11 +80,6 @@ export async function readPointPage(
 
   const keptFromTs = historyStartTs(await findSubscription(db, circleId), now);
   const fromUs = Math.max(afterUs, me.joinedTs * US_PER_MS - 1, keptFromTs * US_PER_MS);
-  const page = await db
-    .select()
-    .from(points)
-    .where(and(eq(points.memberId, memberId), gt(points.receivedUs, fromUs)))
-    .orderBy(asc(points.receivedUs))
-    .limit(POINTS_PER_PAGE);
+  const page = await pointPage(db).execute({ memberId, afterUs: fromUs });
   return { points: page, hasMore: page.length === POINTS_PER_PAGE };
 }

@@ -8,39 +8,65 @@ import {
 } from '@homeport/shared';
 import { and, asc, desc, eq, gt, gte, inArray, lte, notInArray, or, sql } from 'drizzle-orm';
 import type { Caller } from './circle-lock';
+import { requireCircle } from './circles';
 import type { Database, Queryable } from './database';
-import { standingRecords } from './record-log';
+import { prepared } from './prepared';
 import { readRoster, requireSeat } from './rosters';
-import { circles } from './schema/circles';
 import { records } from './schema/records';
 import { findSubscription } from './subscriptions';
 
 const { id, type, senderId, ts, envelope } = records;
 const STORED_RECORD = { id, type, senderId, ts, envelope };
 const IS_STANDING = sql`${records.isStanding}`;
+const IS_OF_CIRCLE = eq(records.circleId, sql.placeholder('circleId'));
+const IS_UNREAD = gt(ts, sql.placeholder('afterTs'));
 
-export async function readTrustRecords(
+const trustRecords = prepared('trust records', (db) =>
+  db
+    .select(STORED_RECORD)
+    .from(records)
+    .where(and(IS_OF_CIRCLE, inArray(type, TRUST_TYPES), IS_STANDING, IS_UNREAD))
+    .orderBy(asc(ts)),
+);
+
+export function readTrustRecords(
   db: Queryable,
   circleId: string,
   afterTs: number,
 ): Promise<StoredRecord[]> {
-  return db
+  return trustRecords(db).execute({ circleId, afterTs });
+}
+
+const newestLiveAlerts = prepared('live alerts', (db) =>
+  db
     .select(STORED_RECORD)
     .from(records)
-    .where(and(standingRecords(circleId, ...TRUST_TYPES), gt(ts, afterTs)))
-    .orderBy(asc(ts));
-}
+    .where(and(IS_OF_CIRCLE, eq(type, 'alert'), IS_STANDING))
+    .orderBy(desc(ts))
+    .limit(RECORDS_PER_PAGE),
+);
 
 /** The newest page of them. The log brings any others. */
 export async function readLiveAlerts(db: Queryable, circleId: string): Promise<StoredRecord[]> {
-  const newestFirst = await db
+  return (await newestLiveAlerts(db).execute({ circleId })).reverse();
+}
+
+const recordPage = prepared('record page', (db) =>
+  db
     .select(STORED_RECORD)
     .from(records)
-    .where(standingRecords(circleId, 'alert'))
-    .orderBy(desc(ts))
-    .limit(RECORDS_PER_PAGE);
-  return newestFirst.reverse();
-}
+    .where(
+      and(
+        IS_OF_CIRCLE,
+        IS_UNREAD,
+        lte(ts, sql.placeholder('lastTs')),
+        or(IS_STANDING, gte(ts, sql.placeholder('joinedTs'))),
+        or(notInArray(type, HISTORY_TYPES), gte(ts, sql.placeholder('keptFromTs'))),
+      ),
+    )
+    .orderBy(asc(ts))
+    .limit(RECORDS_PER_PAGE),
+);
 
 /** The circle's current state, and its history from the day that the caller joined. */
 export async function readRecordPage(
@@ -48,25 +74,10 @@ export async function readRecordPage(
   { deviceId, circleId, now }: Caller,
   afterTs: number,
 ): Promise<RecordPage> {
-  const me = requireSeat(await readRoster(db, circleId), deviceId);
+  const { joinedTs } = requireSeat(await readRoster(db, circleId), deviceId);
   const keptFromTs = historyStartTs(await findSubscription(db, circleId), now);
-  const [circle] = await db.select().from(circles).where(eq(circles.id, circleId));
-  const lastTs = circle?.lastRecordTs ?? afterTs;
-
-  const page = await db
-    .select(STORED_RECORD)
-    .from(records)
-    .where(
-      and(
-        eq(records.circleId, circleId),
-        gt(ts, afterTs),
-        lte(ts, lastTs),
-        or(IS_STANDING, gte(ts, me.joinedTs)),
-        or(notInArray(type, HISTORY_TYPES), gte(ts, keptFromTs)),
-      ),
-    )
-    .orderBy(asc(ts))
-    .limit(RECORDS_PER_PAGE);
+  const { lastRecordTs: lastTs } = await requireCircle(db, circleId);
+  const page = await recordPage(db).execute({ circleId, afterTs, lastTs, joinedTs, keptFromTs });
 
   const endOfFullPage = page[RECORDS_PER_PAGE - 1];
   return { records: page, cursorTs: endOfFullPage?.ts ?? lastTs, hasMore: Boolean(endOfFullPage) };

@@ -1,6 +1,7 @@
 import { Refusal, type Seat } from '@homeport/shared';
-import { asc, eq } from 'drizzle-orm';
+import { asc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from './database';
+import { prepared } from './prepared';
 import { circles, members } from './schema/circles';
 import { devices } from './schema/devices';
 
@@ -12,8 +13,8 @@ export interface RosterEntry extends Seat {
 /** Who is in a circle now, earliest joiner first. Empty if there is no such circle. */
 export type Roster = RosterEntry[];
 
-export async function readRoster(db: Queryable, circleId: string): Promise<Roster> {
-  return db
+const rosterOfCircle = prepared('roster', (db) =>
+  db
     .select({
       id: members.id,
       role: members.role,
@@ -26,8 +27,12 @@ export async function readRoster(db: Queryable, circleId: string): Promise<Roste
     .from(members)
     .innerJoin(devices, eq(devices.id, members.deviceId))
     .innerJoin(circles, eq(circles.id, members.circleId))
-    .where(eq(members.circleId, circleId))
-    .orderBy(asc(members.joinedTs));
+    .where(eq(members.circleId, sql.placeholder('circleId')))
+    .orderBy(asc(members.joinedTs)),
+);
+
+export function readRoster(db: Queryable, circleId: string): Promise<Roster> {
+  return rosterOfCircle(db).execute({ circleId });
 }
 
 export function requireSeat(roster: Roster, deviceId: string): RosterEntry {

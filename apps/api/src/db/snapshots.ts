@@ -1,12 +1,11 @@
 import { historyStartTs, sharingStateOf, type Snapshot } from '@homeport/shared';
-import { eq } from 'drizzle-orm';
 import type { Caller } from './circle-lock';
+import { requireCircle } from './circles';
 import type { Database, Transaction } from './database';
 import { readLatestPoints } from './point-reads';
 import { readLiveAlerts, readTrustRecords } from './record-reads';
 import { readRoster, requireSeat } from './rosters';
 import { isRotationDue } from './rotations';
-import { circles } from './schema/circles';
 import { findSubscription } from './subscriptions';
 
 /** Read at one instant, so that no seat comes without its card and no point without its key. */
@@ -24,14 +23,14 @@ async function readParts(
 ): Promise<Snapshot> {
   const roster = await readRoster(tx, circleId);
   requireSeat(roster, deviceId);
-  const [circle] = await tx.select().from(circles).where(eq(circles.id, circleId));
+  const circle = await requireCircle(tx, circleId);
   const subscription = await findSubscription(tx, circleId);
   const sharingIds = roster
     .filter((seat) => sharingStateOf(seat, now) !== 'paused')
     .map((seat) => seat.id);
 
   return {
-    rotationDue: circle !== undefined && (await isRotationDue(tx, circle, now)),
+    rotationDue: await isRotationDue(tx, circle, now),
     subscription,
     seats: roster.map(({ deviceId, keyVersion, ...seat }) => seat),
     trustRecords: await readTrustRecords(tx, circleId, trustTs),

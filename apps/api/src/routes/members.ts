@@ -30,9 +30,8 @@ export function memberRoutes(api: Api, { db, clock, feed }: Relay): void {
     '/v1/circles/:circleId/members/:memberId/lost',
     { schema: { params: MemberParams, body: LostChange } },
     async (request, reply) => {
-      const { circleId, memberId } = request.params;
       await asMember(db, callerOf(request, clock), (locked) =>
-        setLost(locked, memberId, request.body),
+        setLost(locked, request.params.memberId, request.body),
       );
       await feed.catchUp();
       return reply.code(204).send();
