@@ -19,7 +19,7 @@ const ODDS = [
  * What the app has taken on goes into the circle's ledger, and then has to reach every phone.
  * What it was killed in the middle of has to reach every phone or none.
  */
-export function useThePhone(phone, ledger, dice) {
+export function playOneRound(phone, ledger, dice) {
   for (const [doing, odds] of ODDS) {
     if (!dice.oneIn(odds) || phone.isDead) continue;
     const [kind, id] = doing(phone, ledger) ?? [];

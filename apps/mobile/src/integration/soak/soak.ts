@@ -5,7 +5,7 @@ import { END_OF_TIME, MINUTE_MS, SECOND_MS } from '@homeport/shared';
 import { invite, syncAll } from '../family';
 import { audit } from './audit';
 import { createDice } from './dice';
-import { callOff, resume, useThePhone } from './doings';
+import { callOff, resume, playOneRound } from './doings';
 import { FAULTS } from './faults';
 import { mayBeStalled, startShakyPhone } from './shaky-phone';
 
@@ -61,7 +61,7 @@ async function playRounds(world, { seed, events, roundsPerFault }) {
   for (let round = 0; round < events && sentCount() < events; round++) {
     passTime(world, ROUND_MS);
     for (const { phones, ledger } of world.families) {
-      for (const phone of phones) useThePhone(phone, ledger, script);
+      for (const phone of phones) playOneRound(phone, ledger, script);
     }
     if (round % roundsPerFault === 0) {
       const name = names[(round / roundsPerFault) % names.length];
