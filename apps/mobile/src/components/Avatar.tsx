@@ -6,7 +6,7 @@ import { RADIUS } from '../theme/tokens';
 import { initialOf } from '../words/initial';
 import { Text } from './Text';
 
-const SIZES = {
+export const AVATAR_SIZES = {
   small: { side: 28, radius: RADIUS.control, variant: 'detailStrong' },
   medium: { side: 40, radius: RADIUS.avatar, variant: 'barTitle' },
   large: { side: 64, radius: RADIUS.sheet, variant: 'headline' },
@@ -14,12 +14,12 @@ const SIZES = {
 
 interface AvatarProps {
   person: Pick<Profile, 'name' | 'color'>;
-  size?: keyof typeof SIZES;
+  size?: keyof typeof AVATAR_SIZES;
   isGrey?: boolean;
 }
 
 export function Avatar({ person, size = 'medium', isGrey }: AvatarProps): ReactNode {
-  const { side, radius, variant } = SIZES[size];
+  const { side, radius, variant } = AVATAR_SIZES[size];
   const backgroundColor = isGrey ? STALE_GREY : MEMBER_COLORS[person.color];
   return (
     <View

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/palette-context';
-import { RADIUS, SPACE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../theme/tokens';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -18,7 +18,7 @@ export function Badge({ label, glyph, tone }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: washes[tone] }]}>
       <Icon glyph={glyph} size="small" tone={tone} />
-      <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}>
         {label}
       </Text>
     </View>

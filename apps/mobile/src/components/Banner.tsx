@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { usePalette } from '../theme/palette-context';
-import { MIN_HEIGHT, SPACE } from '../theme/tokens';
+import { PaletteContext, usePalette } from '../theme/palette-context';
+import { EMERGENCY } from '../theme/palettes';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, SPACE } from '../theme/tokens';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -15,25 +16,38 @@ interface BannerProps {
 /** A strip under the top bar, for a state that lasts. */
 export function Banner({ glyph, message, tone = 'caution', action }: BannerProps): ReactNode {
   const palette = usePalette();
-  const backgroundColor = tone === 'alarm' ? palette.alarmWash : palette.cautionWash;
+  const isAlarm = tone === 'alarm';
+  const backgroundColor = isAlarm ? EMERGENCY.page : palette.cautionWash;
   return (
-    <View style={[styles.banner, { backgroundColor, borderColor: palette.divider }]}>
-      <Icon glyph={glyph} size="medium" tone={tone} />
-      <Text variant="detail" tone={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+    <PaletteContext value={isAlarm ? EMERGENCY : palette}>
+      <View style={[styles.banner, { backgroundColor, borderColor: palette.divider }]}>
+        <Icon glyph={glyph} size="medium" tone={tone} />
+        <Text
+          variant={isAlarm ? 'strong' : 'detail'}
+          tone={tone}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.control}
+          style={styles.message}
         >
-          <Text variant="detailStrong" tone={tone} style={styles.link}>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
-    </View>
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => action.onPress()}
+            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          >
+            <Text
+              variant="detailStrong"
+              tone={tone}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.control}
+              style={styles.link}
+            >
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </PaletteContext>
   );
 }
 
@@ -50,10 +64,10 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_HEIGHT.touch,
     minWidth: MIN_HEIGHT.touch,
-    maxWidth: '40%',
+    maxWidth: '30%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
   pressed: { opacity: 0.6 },
-  link: { textDecorationLine: 'underline' },
+  link: { textDecorationLine: 'underline', textAlign: 'right' },
 });

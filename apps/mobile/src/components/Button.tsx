@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { usePalette } from '../theme/palette-context';
 import { ALARM_FILL, type Palette } from '../theme/palettes';
-import { MIN_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -72,7 +72,12 @@ export function Button(props: ButtonProps): ReactNode {
     >
       {isBusy && <ActivityIndicator color={colors.text} />}
       {glyph && !isBusy && <Icon glyph={glyph} size="medium" color={colors.text} />}
-      <Text variant="strong" isCentred style={[styles.label, { color: colors.text }]}>
+      <Text
+        variant="strong"
+        isCentred
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.control}
+        style={[styles.label, { color: colors.text }]}
+      >
         {label}
       </Text>
     </Pressable>

@@ -8,6 +8,7 @@ import { MIN_HEIGHT, SPACE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Page } from './Page';
 import { Text } from './Text';
+import { useIsInFront } from './use-is-in-front';
 
 interface CeremonyScreenProps {
   title: string;
@@ -24,11 +25,12 @@ interface CeremonyScreenProps {
 export function CeremonyScreen(props: CeremonyScreenProps): ReactNode {
   const { title, lead, onBack, children, footer, isEmergency } = props;
   const { top, bottom } = useSafeAreaInsets();
+  const isInFront = useIsInFront();
 
   return (
     <PaletteContext value={isEmergency ? EMERGENCY : CEREMONY}>
       <Page>
-        <StatusBar barStyle="light-content" />
+        {isInFront && <StatusBar barStyle="light-content" />}
         <View style={[styles.bar, { marginTop: top }]}>
           {onBack && <IconButton glyph={ChevronLeft} label="Back" onPress={onBack} />}
         </View>

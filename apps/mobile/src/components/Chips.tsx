@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/palette-context';
-import { MIN_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
 import { Text } from './Text';
 
 interface ChipsProps<Value> {
@@ -42,7 +42,8 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactNode {
                 variant="detailStrong"
                 tone={isChosen ? 'onAction' : 'text'}
                 isCentred
-                maxFontSizeMultiplier={1.3}
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
               >
                 {option.label}
               </Text>

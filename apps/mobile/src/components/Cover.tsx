@@ -3,7 +3,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 const CoveredContext = createContext(false);
 
-/** A native modal draws above everything, so it has to hide itself while the app is covered. */
 export function useIsCovered(): boolean {
   return useContext(CoveredContext);
 }

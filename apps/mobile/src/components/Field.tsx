@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme/palette-context';
-import { MIN_HEIGHT, RADIUS, SPACE, TYPE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE, TYPE } from '../theme/tokens';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
@@ -31,6 +31,7 @@ export function Field({ label, hint, error, style, ...input }: FieldProps): Reac
         placeholderTextColor={palette.secondary}
         selectionColor={palette.action}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.content}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

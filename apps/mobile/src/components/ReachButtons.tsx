@@ -42,6 +42,6 @@ export function ReachButtons({ phone, at }: { phone?: string; at?: LatLon }): Re
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../theme/palette-context';
 import { SCRIM } from '../theme/palettes';
 import { RADIUS, SPACE } from '../theme/tokens';
-import { useIsCovered } from './Cover';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsInFront } from './use-is-in-front';
 
 interface SheetProps {
   title: string;
@@ -22,7 +22,7 @@ interface SheetProps {
 export function Sheet({ title, lead, onClose, children, footer }: SheetProps): ReactNode {
   const backgroundColor = usePalette().panel;
   const { top, bottom } = useSafeAreaInsets();
-  if (useIsCovered()) return null;
+  if (!useIsInFront()) return null;
 
   return (
     <Modal
@@ -34,7 +34,10 @@ export function Sheet({ title, lead, onClose, children, footer }: SheetProps): R
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
         <Pressable aria-hidden style={styles.outside} onPress={onClose} />
-        <View style={[styles.panel, { backgroundColor, paddingBottom: bottom + SPACE.lg }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { backgroundColor, paddingBottom: bottom + SPACE.lg }]}
+        >
           <View style={styles.head}>
             <Text role="heading" variant="sheetTitle" style={styles.title}>
               {title}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../theme/palette-context';
-import { MIN_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text, type Tone } from './Text';
@@ -28,13 +28,24 @@ export function TopBar(props: TopBarProps): ReactNode {
   const lines = (
     <>
       <View style={styles.titleLine}>
-        <Text role="heading" variant="barTitle" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="barTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
+          style={styles.title}
+        >
           {title}
         </Text>
         {titleMenu && <Icon glyph={ChevronDown} size="medium" tone="action" />}
       </View>
       {status !== undefined && (
-        <Text variant="capitals" tone={statusTone} numberOfLines={2}>
+        <Text
+          variant="capitals"
+          tone={statusTone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
+        >
           {status}
         </Text>
       )}

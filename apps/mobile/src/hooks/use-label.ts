@@ -1,17 +1,18 @@
-import type { LatLon } from '@homeport/shared';
+import { distanceM, type LatLon } from '@homeport/shared';
 import { useCallback } from 'react';
 import { useAnswer } from './use-answer';
 import { useApp } from './use-app';
 
-/** The address of a spot, once it is known. While a spot moves, its last address stays on show. */
+const STILL_TRUE_WITHIN_M = 150;
+
+/** A spot's address. While a moving spot's is looked up, the one before stays if it is close by. */
 export function useLabel(at: LatLon | undefined): string | undefined {
   const { gazetteer } = useApp();
   const { lat, lon } = at ?? {};
-  const question = useCallback(
-    async () =>
-      lat === undefined || lon === undefined ? undefined : gazetteer.labelOf({ lat, lon }),
-    [gazetteer, lat, lon],
-  );
-  const { value } = useAnswer(question);
-  return at && value;
+  const question = useCallback(async () => {
+    if (lat === undefined || lon === undefined) return undefined;
+    return { lat, lon, label: await gazetteer.labelOf({ lat, lon }) };
+  }, [gazetteer, lat, lon]);
+  const { value: found } = useAnswer(question);
+  return at && found && distanceM(found, at) <= STILL_TRUE_WITHIN_M ? found.label : undefined;
 }

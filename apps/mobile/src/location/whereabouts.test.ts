@@ -15,6 +15,10 @@ describe('whereaboutsLine', () => {
     expect(lineFor({})).toBe(`Here since ${formatClock(sinceTs)}`);
   });
 
+  it('gives the address of a stop that is no saved place', () => {
+    expect(lineFor({ address: '7 Mill Lane' })).toBe(`7 Mill Lane since ${formatClock(sinceTs)}`);
+  });
+
   it('names a saved place', () => {
     expect(lineFor({ stay: { placeName: 'School', sinceTs } })).toBe(
       `At School since ${formatClock(sinceTs)}`,

@@ -15,12 +15,14 @@ export interface Whereabouts {
   position?: Position;
   /** The saved place that the member is at. */
   stay?: { placeName: string; sinceTs?: number };
+  /** Where the member has stopped, if that is no saved place. */
+  address?: string;
   now: number;
 }
 
 /** What a member's row says: where they are or, for a grey pin, what is known of why. */
 export function whereaboutsLine(known: Whereabouts): string {
-  const { state, pausedUntil, locationAccess, position, stay, now } = known;
+  const { state, pausedUntil, locationAccess, position, stay, address = 'Here', now } = known;
   if (state === 'paused') {
     return pausedUntil === END_OF_TIME
       ? 'Until resumed'
@@ -40,7 +42,7 @@ export function whereaboutsLine(known: Whereabouts): string {
   if (position.stillSinceTs === undefined) return isRecent ? 'On the move' : 'Was on the move';
 
   const since = formatMoment(position.stillSinceTs, now);
-  return isStale(position.ts, now) ? `Not moved since ${since}` : `Here since ${since}`;
+  return isStale(position.ts, now) ? `Not moved since ${since}` : `${address} since ${since}`;
 }
 
 function whyGrey({ battery }: Position, access: LocationAccess | undefined): string | undefined {

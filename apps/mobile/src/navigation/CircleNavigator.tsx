@@ -10,6 +10,7 @@ import { Stack, type Routes } from './routes';
 import { safetyRoutes } from './safety-routes';
 import { settingsRoutes } from './settings-routes';
 import { Tabs } from './Tabs';
+import { useAlertAnnouncement } from './use-alert-announcement';
 import { useNavigationTheme } from './use-navigation-theme';
 import { usePendingDestination } from './use-pending-destination';
 
@@ -17,6 +18,7 @@ export function CircleNavigator(): ReactNode {
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
   usePendingDestination(container, isReady);
+  useAlertAnnouncement();
 
   return (
     <NavigationContainer

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Cover } from '../components/Cover';
 import { useApp } from '../hooks/use-app';
+import { useBackButton } from '../hooks/use-back-button';
 import type { Crash } from '../safety/crash-prompt';
 import { CrashPromptScreen } from '../screens/safety/CrashPromptScreen';
 import { MyAlertScreen } from '../screens/safety/MyAlertScreen';
@@ -14,6 +15,7 @@ export function CrashGate({ children }: { children: ReactNode }): ReactNode {
 
 function CrashCover({ crash }: { crash: Crash }): ReactNode {
   const { dismiss } = useApp().safety.crashPrompt;
+  useBackButton(crash.isRaised ? dismiss : undefined);
   if (crash.isRaised) return <MyAlertScreen isPublic alertId={crash.id} onClose={dismiss} />;
   return <CrashPromptScreen detectedTs={crash.detectedTs} />;
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { selectedCircle } from '../circles/circle-list';
 import { useApp } from '../hooks/use-app';
 import { CircleContext } from '../hooks/use-circle';
-import { RemovedSheet } from '../screens/circles/RemovedSheet';
+import { RemovedGate } from '../screens/circles/RemovedGate';
 import { HandoverGate } from '../screens/transfer/HandoverGate';
 import { CircleNavigator } from './CircleNavigator';
 import { CrashGate } from './CrashGate';
@@ -21,12 +21,13 @@ export function RootNavigator(): ReactNode {
       <CrashGate>
         <LockGate>
           <HandoverGate>
-            {circle && isSetUp ? (
-              <CircleNavigator />
-            ) : (
-              <OnboardingNavigator hasCircle={Boolean(circle)} />
-            )}
-            <RemovedSheet />
+            <RemovedGate>
+              {circle && isSetUp ? (
+                <CircleNavigator />
+              ) : (
+                <OnboardingNavigator hasCircle={Boolean(circle)} />
+              )}
+            </RemovedGate>
           </HandoverGate>
         </LockGate>
       </CrashGate>

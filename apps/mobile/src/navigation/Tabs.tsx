@@ -10,10 +10,12 @@ import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../components/Icon';
+import { useOpenAlerts } from '../hooks/use-alerts';
 import { useCircle } from '../hooks/use-circle';
 import { useUnreadBadge } from '../hooks/use-unread-badge';
 import { usePalette } from '../theme/palette-context';
-import { SPACE, TYPE } from '../theme/tokens';
+import { ALARM_FILL } from '../theme/palettes';
+import { FONT, SPACE, TYPE } from '../theme/tokens';
 import { ChatRoute } from './chat-routes';
 import { MapRoute } from './circle-routes';
 import { PlacesRoute } from './places-routes';
@@ -24,6 +26,16 @@ import { SettingsRoute } from './settings-routes';
 const BAR_HEIGHT = 60;
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const ALERT_BADGE: BottomTabNavigationOptions = {
+  tabBarBadge: '!',
+  tabBarBadgeStyle: {
+    fontFamily: FONT.bold,
+    backgroundColor: ALARM_FILL.fill,
+    color: ALARM_FILL.text,
+  },
+  tabBarAccessibilityLabel: 'Safety, an alert is on',
+};
+
 function withIcon(glyph: Glyph): BottomTabNavigationOptions {
   return { tabBarIcon: ({ color }) => <Icon glyph={glyph} color={color} /> };
 }
@@ -32,6 +44,7 @@ export function Tabs(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const unread = useUnreadBadge(useCircle().id);
+  const hasAlert = useOpenAlerts().length > 0;
   return (
     <Tab.Navigator
       screenOptions={{
@@ -56,7 +69,11 @@ export function Tabs(): ReactNode {
         }}
       />
       <Tab.Screen name="Places" component={PlacesRoute} options={withIcon(MapPin)} />
-      <Tab.Screen name="Safety" component={SafetyRoute} options={withIcon(Shield)} />
+      <Tab.Screen
+        name="Safety"
+        component={SafetyRoute}
+        options={{ ...withIcon(Shield), ...(hasAlert && ALERT_BADGE) }}
+      />
       <Tab.Screen name="Settings" component={SettingsRoute} options={withIcon(Settings)} />
     </Tab.Navigator>
   );

@@ -6,6 +6,9 @@ export const MIN_HEIGHT = { touch: 48, button: 52, row: 64 } as const;
 export const ICON_SIZE = { small: 14, medium: 20, large: 24, huge: 40 } as const;
 export const DURATION_MS = { press: 100, fade: 150, entrance: 240 } as const;
 
+/** How far text follows the phone's size setting. What cannot scroll away grows less. */
+export const MAX_TEXT_SCALE = { content: 2, control: 1.5, bar: 1.3 } as const;
+
 /** Each file has its PostScript name, so one name serves both platforms. */
 export const FONT = {
   regular: 'AtkinsonHyperlegibleNext-Regular',

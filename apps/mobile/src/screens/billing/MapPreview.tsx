@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapStyle } from '../../billing/circle-look';
 import { CircleMap } from '../../components/map/CircleMap';
-import { MemberPin } from '../../components/map/MemberPin';
+import { MemberPins } from '../../components/map/MemberPins';
 import { useMembers } from '../../hooks/use-circle';
 import { useFamilyFrame } from '../map/use-family-frame';
 import { MapSwatch } from './Swatches';
@@ -15,9 +15,7 @@ export function MapPreview({ mapStyle }: { mapStyle: MapStyle }): ReactNode {
     <View aria-hidden style={styles.preview}>
       {frame.length > 0 ? (
         <CircleMap frame={frame} previewStyle={mapStyle} isStill>
-          {members.map((member) => (
-            <MemberPin key={member.id} member={member} />
-          ))}
+          <MemberPins members={members} />
         </CircleMap>
       ) : (
         <View style={StyleSheet.absoluteFill}>

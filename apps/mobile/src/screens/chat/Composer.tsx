@@ -6,7 +6,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { IconButton } from '../../components/IconButton';
 import { useApp } from '../../hooks/use-app';
 import { usePalette } from '../../theme/palette-context';
-import { MIN_HEIGHT, RADIUS, SPACE, TYPE } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE, TYPE } from '../../theme/tokens';
 import { RecordButton, SendButton } from './ComposerButtons';
 import { PhotoButton } from './PhotoButton';
 import { RecordingBar } from './RecordingBar';
@@ -49,7 +49,7 @@ export function Composer({ onSubscribe }: { onSubscribe(): void }): ReactNode {
             placeholderTextColor={palette.secondary}
             selectionColor={palette.action}
             keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.content}
             value={text}
             onChangeText={composer.setText}
             style={[styles.input, colors]}

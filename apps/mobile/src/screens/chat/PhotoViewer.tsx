@@ -3,8 +3,8 @@ import { Animated, Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { timeOf } from '../../chat/chat-words';
 import type { Message } from '../../chat/entry';
 import { nameOf } from '../../circles/circle';
-import { useIsCovered } from '../../components/Cover';
 import { TopBar } from '../../components/TopBar';
+import { useIsInFront } from '../../components/use-is-in-front';
 import { useCircle } from '../../hooks/use-circle';
 import { PaletteContext } from '../../theme/palette-context';
 import { DARK } from '../../theme/palettes';
@@ -19,7 +19,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ message, uri, onClose }: PhotoViewerProps): ReactNode {
   const title = `Photo from ${nameOf(useCircle(), message.senderId)}`;
   const { stage, style } = useZoom();
-  if (useIsCovered()) return null;
+  if (!useIsInFront()) return null;
 
   return (
     <Modal

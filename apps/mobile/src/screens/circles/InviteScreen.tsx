@@ -1,4 +1,3 @@
-import { formatCode } from '@homeport/crypto';
 import { TIER_LIMITS } from '@homeport/shared';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
 import { useCircle, useLimits, useMembers } from '../../hooks/use-circle';
+import { InviteTicket } from './InviteTicket';
 
 interface InviteScreenProps {
   onDone(): void;
@@ -66,15 +66,7 @@ function InviteCode({ onDone, onSubscribe }: InviteScreenProps): ReactNode {
       {create.isBusy && <Loading label="Making a code…" />}
       {code !== undefined && (
         <Centrepiece>
-          <Text
-            variant="code"
-            tone="action"
-            selectable
-            maxFontSizeMultiplier={1.1}
-            aria-label={`Invite code ${[...code].join(' ')}`}
-          >
-            {formatCode(code)}
-          </Text>
+          <InviteTicket code={code} />
         </Centrepiece>
       )}
       {isFull && (

@@ -4,7 +4,7 @@ import { CeremonyScreen } from '../../components/CeremonyScreen';
 import { Field } from '../../components/Field';
 import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
-import { TYPE } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, TYPE } from '../../theme/tokens';
 
 interface JoinCircleScreenProps {
   onBack(): void;
@@ -43,6 +43,7 @@ export function JoinCircleScreen({ onBack, onJoined }: JoinCircleScreenProps): R
         autoCorrect={false}
         returnKeyType="join"
         autoFocus
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
         style={TYPE.headline}
       />
     </CeremonyScreen>

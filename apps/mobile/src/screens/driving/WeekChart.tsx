@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { ReportDay } from '../../driving/weekly-report';
 import { usePalette } from '../../theme/palette-context';
-import { RADIUS, SPACE } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../../theme/tokens';
 import { formatDate, formatKm } from './trip-words';
 
 const TALLEST_BAR = 72;
@@ -37,12 +37,17 @@ function DayBar({ day, longestKm }: { day: ReportDay; longestKm: number }): Reac
       style={styles.day}
     >
       {hasDriven && (
-        <Text variant="tag" isCentred maxFontSizeMultiplier={1.3}>
+        <Text variant="tag" isCentred maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}>
           {distance}
         </Text>
       )}
       <View style={[styles.bar, bar]} />
-      <Text variant="tag" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="tag"
+        tone="secondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
+      >
         {new Date(day.ts).toLocaleDateString(undefined, { weekday: 'short' })}
       </Text>
     </View>

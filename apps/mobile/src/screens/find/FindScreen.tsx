@@ -48,7 +48,11 @@ export function FindScreen({ memberId, onBack, onMap }: FindScreenProps): ReactN
   );
 
   return (
-    <Screen title={member ? `Find ${member.name}` : 'Find'} status={circle.name} onBack={onBack}>
+    <Screen
+      title={member ? `Find ${member.name}` : 'Find'}
+      status={member && "They are told you're looking"}
+      onBack={onBack}
+    >
       <PermissionBanner />
       {member ? (
         <Guide member={member} onMap={onMap} />

@@ -3,7 +3,7 @@ import { Animated, PanResponder, Pressable, ScrollView, StyleSheet, View } from 
 import { usePalette } from '../../theme/palette-context';
 import { DURATION_MS, MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
 
-export const HANDLE_HEIGHT = 28;
+export const HANDLE_HEIGHT = MIN_HEIGHT.touch;
 const FLICK_MS = 150;
 
 type Stop = 'low' | 'resting' | 'full';
@@ -12,17 +12,21 @@ const STOPS: Stop[] = ['low', 'resting', 'full'];
 interface DragSheetProps {
   restingHeight: number;
   fullHeight: number;
+  /** Buttons on either side of the handle. */
+  leading: ReactNode;
+  trailing: ReactNode;
   children: ReactNode;
 }
 
 /** The panel over the map. Drag or tap its handle to see more of the list or more of the map. */
-export function DragSheet({ restingHeight, fullHeight, children }: DragSheetProps): ReactNode {
+export function DragSheet(props: DragSheetProps): ReactNode {
+  const { restingHeight, fullHeight, leading, trailing, children } = props;
   const palette = usePalette();
   const [height] = useState(() => new Animated.Value(0));
   // An object, so that letting go at the same stop also springs back to it.
   const [target, setTarget] = useState<{ stop: Stop }>({ stop: 'resting' });
   const heights = useMemo(
-    () => ({ low: MIN_HEIGHT.touch, resting: restingHeight, full: fullHeight }),
+    () => ({ low: HANDLE_HEIGHT, resting: restingHeight, full: fullHeight }),
     [restingHeight, fullHeight],
   );
 
@@ -38,6 +42,7 @@ export function DragSheet({ restingHeight, fullHeight, children }: DragSheetProp
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
         onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > SPACE.xs,
         onPanResponderMove: (_, { dy }) =>
           height.setValue(Math.max(heights.low, Math.min(heights.full, heights[target.stop] - dy))),
@@ -55,16 +60,17 @@ export function DragSheet({ restingHeight, fullHeight, children }: DragSheetProp
         { height, backgroundColor: palette.panel, borderColor: palette.divider },
       ]}
     >
-      <View {...panHandlers}>
+      <View {...panHandlers} style={styles.head}>
+        <View style={styles.leading}>{leading}</View>
         <Pressable
           role="button"
           aria-label={target.stop === 'full' ? 'Show more of the map' : 'Show more of the list'}
-          hitSlop={SPACE.md}
           onPress={() => setTarget({ stop: nextStop })}
           style={styles.handle}
         >
           <View style={[styles.grip, { backgroundColor: palette.outline }]} />
         </Pressable>
+        <View style={styles.trailing}>{trailing}</View>
       </View>
       <ScrollView>{children}</ScrollView>
     </Animated.View>
@@ -87,6 +93,14 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  head: { flexDirection: 'row' },
+  leading: { flex: 1, alignItems: 'flex-start' },
+  trailing: { flex: 1, alignItems: 'flex-end' },
+  handle: {
+    paddingHorizontal: SPACE.lg,
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   grip: { width: 36, height: SPACE.xs, borderRadius: RADIUS.badge },
 });

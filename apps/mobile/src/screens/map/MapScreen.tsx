@@ -1,7 +1,9 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useOpenAlerts } from '../../hooks/use-alerts';
 import { useCircle } from '../../hooks/use-circle';
 import { CircleSwitcherSheet } from '../circles/CircleSwitcherSheet';
 import { LiveRequests } from '../requests/LiveRequests';
@@ -27,6 +29,7 @@ interface MapScreenProps {
 
 export function MapScreen(props: MapScreenProps): ReactNode {
   const [isSwitching, setSwitching] = useState(false);
+  const [newestAlert] = useOpenAlerts();
 
   return (
     <Screen
@@ -36,11 +39,19 @@ export function MapScreen(props: MapScreenProps): ReactNode {
       titleMenu={{ label: 'Switch circle', onPress: () => setSwitching(true) }}
       trailing={<IconButton glyph={UserPlus} label="Invite someone" onPress={props.onInvite} />}
     >
-      <AlertBanners />
-      <SharingBanners />
-      <PermissionBanner />
-      <UnsentBanner />
-      <LiveRequests onOpen={props.onRequest} />
+      {/* The key scrolls it back to the top for a new alert. */}
+      <ScrollView
+        key={newestAlert?.id}
+        style={styles.banners}
+        alwaysBounceVertical={false}
+        persistentScrollbar
+      >
+        <AlertBanners />
+        <LiveRequests onOpen={props.onRequest} />
+        <SharingBanners />
+        <PermissionBanner />
+        <UnsentBanner />
+      </ScrollView>
       <FamilyMap
         onMember={props.onMember}
         onInvite={props.onInvite}
@@ -57,3 +68,6 @@ export function MapScreen(props: MapScreenProps): ReactNode {
     </Screen>
   );
 }
+
+// However many banners there are, they leave room for the map and the SOS button.
+const styles = StyleSheet.create({ banners: { flexGrow: 0, maxHeight: '30%' } });

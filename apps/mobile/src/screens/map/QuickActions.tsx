@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderTopWidth: 1,
   },
-  button: { flex: 1, paddingHorizontal: SPACE.xs },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingHorizontal: SPACE.xs },
 });

@@ -16,7 +16,27 @@ it('says how old a pin is', async () => {
 
   act(() => world.clock.jump(2 * MINUTE_MS));
 
-  expect(await screen.findByLabelText('Ben on the map, 2 min ago')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/Ben on the map, 2 min ago/)).toBeOnTheScreen();
+});
+
+it('leads from a shared pin to each person on it', async () => {
+  await adaLookingAtBen();
+
+  await tap(/on the map.*on the map/);
+  await screen.findByText('Who is here');
+  await tap('Ben');
+
+  expect(await screen.findByText('Help near them')).toBeOnTheScreen();
+});
+
+it('takes an open sheet out of the way of a tapped notification', async () => {
+  const { ada } = await adaLookingAtBen();
+  await tap('Family');
+
+  act(() => ada.app.notices.goTo({ screen: 'Sos' }));
+  await screen.findByText('Need help?');
+
+  expect(screen.queryByText('Your circles', { includeHiddenElements: true })).toBeNull();
 });
 
 it('says when the phone is offline', async () => {
@@ -50,7 +70,7 @@ it('badges the pin of a phone that is marked lost', async () => {
   await tap('Mark phone lost');
   await tap('Mark lost');
 
-  expect(await screen.findByLabelText(/^Ben on the map.*phone lost$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Ben on the map.*phone lost/)).toBeOnTheScreen();
 });
 
 it("shows none of one circle's members in another", async () => {

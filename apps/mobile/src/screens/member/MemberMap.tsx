@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Member } from '../../circles/circle';
-import { MemberPin } from '../../components/map/MemberPin';
+import { Pin } from '../../components/map/Pin';
 import { usePosition } from '../../hooks/use-position';
 import { DayMap } from './DayMap';
 import { useDay } from './use-day';
@@ -14,7 +14,7 @@ export function MemberMap({ member }: { member: Member }): ReactNode {
   const ended = stops.filter(({ goesOn }) => !goesOn);
   return (
     <DayMap day={{ stops: ended, paths }} alsoShow={[position]}>
-      <MemberPin member={member} />
+      <Pin members={[member]} />
     </DayMap>
   );
 }

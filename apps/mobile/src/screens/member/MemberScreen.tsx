@@ -3,18 +3,15 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import type { Member } from '../../circles/circle';
 import { EmptyState } from '../../components/EmptyState';
-import { Inset } from '../../components/Inset';
-import { ReachButtons } from '../../components/ReachButtons';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useCircle, useMembers } from '../../hooks/use-circle';
-import { usePosition } from '../../hooks/use-position';
 import { DrivingReportRow } from '../driving/DrivingReportRow';
-import { FindRow } from '../find/FindRow';
-import { AskRow } from '../requests/AskRow';
+import { AlertBanners } from '../safety/AlertBanners';
 import { BirthdayRow } from './BirthdayRow';
 import { LostPhoneRow } from './LostPhoneRow';
+import { MemberActions } from './MemberActions';
 import { MemberMap } from './MemberMap';
 import { MemberSummary } from './MemberSummary';
 import { MemberTimeline } from './MemberTimeline';
@@ -42,26 +39,15 @@ export function MemberScreen(props: MemberScreenProps): ReactNode {
 
 function MemberDetail(props: MemberScreenProps & { member: Member }): ReactNode {
   const { member, onBack } = props;
-  const position = usePosition(member.id);
-  const isReachable = !member.isMe && Boolean(member.phone ?? position);
   return (
     <Screen title={member.name} status={useCircle().name} onBack={onBack}>
+      <AlertBanners />
       <MemberMap member={member} />
       <MemberSummary member={member} />
-      {isReachable && (
-        <Inset>
-          <ReachButtons phone={member.phone} at={position} />
-        </Inset>
-      )}
+      {!member.isMe && <MemberActions {...props} />}
       <MemberTimeline member={member} onSubscribe={props.onSubscribe} />
-      <SectionLabel>Actions</SectionLabel>
-      <FindRow member={member} onFind={props.onFind} />
-      <Row
-        glyph={Hospital}
-        title={member.isMe ? 'Help near you' : 'Help near them'}
-        onPress={props.onHelpNear}
-      />
-      <AskRow memberId={member.id} onRequest={props.onRequest} />
+      <SectionLabel>More</SectionLabel>
+      {member.isMe && <Row glyph={Hospital} title="Help near you" onPress={props.onHelpNear} />}
       <DrivingReportRow memberId={member.id} onPress={props.onDrivingReport} />
       <BirthdayRow member={member} onEditProfile={props.onEditProfile} />
       <LostPhoneRow member={member} />

@@ -1,12 +1,15 @@
+import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Member } from '../../circles/circle';
+import { AlertBadge } from '../../components/AlertBadge';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { SharingBadge } from '../../components/SharingBadge';
+import { useOpenAlertOf } from '../../hooks/use-alerts';
 import { useLabel } from '../../hooks/use-label';
 import { useNow } from '../../hooks/use-now';
 import { usePosition } from '../../hooks/use-position';
@@ -15,8 +18,8 @@ import { useWhereabouts } from '../../hooks/use-whereabouts';
 import { isLowBattery } from '../../location/battery';
 import { freshnessLabel, isStale } from '../../location/freshness';
 import { SPACE } from '../../theme/tokens';
-import { AlertBadge } from '../safety/AlertBadge';
-import { useOpenAlertOf } from '../safety/use-alerts';
+
+const FULL_FROM_PERCENT = 75;
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
   const position = usePosition(member.id);
@@ -44,11 +47,12 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
 function BatteryBadge({ battery }: { battery: number | null }): ReactNode {
   const label = battery === null ? 'Unknown' : `${battery}%`;
   const isLow = isLowBattery(battery);
+  const chargedGlyph = (battery ?? 0) >= FULL_FROM_PERCENT ? BatteryFull : BatteryMedium;
   return (
     <View accessible role="img" aria-label={`Battery ${label}`}>
       <Badge
         label={label}
-        glyph={isLow ? BatteryLow : BatteryMedium}
+        glyph={isLow ? BatteryLow : chargedGlyph}
         tone={isLow ? 'caution' : 'secondary'}
       />
     </View>

@@ -7,6 +7,7 @@ import { usePlaces } from '../../hooks/use-places';
 import type { DayStop } from '../../places/day';
 import { nearestAround } from '../../places/place';
 import { stopTimesLine } from '../../places/place-words';
+import { MAX_TEXT_SCALE } from '../../theme/tokens';
 import { formatDuration } from '../../words/format';
 import { StopTag } from './StopTag';
 
@@ -24,7 +25,7 @@ export function StopRow({ stop, number }: StopRowProps): ReactNode {
       title={place?.name ?? address ?? `Stop ${number}`}
       detail={stopTimesLine(stop, useNow())}
       trailing={
-        <Text variant="detail" tone="secondary">
+        <Text variant="detail" tone="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}>
           {formatDuration(stop.endTs - stop.startTs)}
         </Text>
       }

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { CircleMap } from '../../components/map/CircleMap';
-import { MemberPin } from '../../components/map/MemberPin';
+import { Pin } from '../../components/map/Pin';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/use-action';
@@ -72,7 +72,7 @@ export function ConfirmDestinationStep(props: ConfirmDestinationStepProps): Reac
       <SharingBanners />
       <PermissionBanner />
       <CircleMap frame={frame} onPress={setTapped}>
-        {me && <MemberPin member={me} />}
+        {me && <Pin members={[me]} />}
         {spot && <SpotPin spot={spot} />}
       </CircleMap>
       <ScrollView style={styles.underMap}>

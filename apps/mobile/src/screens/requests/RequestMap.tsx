@@ -2,8 +2,7 @@ import type { LatLon } from '@homeport/shared';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { CircleMap } from '../../components/map/CircleMap';
-import { fanSlot } from '../../components/map/fan-out';
-import { MemberPin } from '../../components/map/MemberPin';
+import { MemberPins } from '../../components/map/MemberPins';
 import { useApp } from '../../hooks/use-app';
 import { useCircle, useMembers } from '../../hooks/use-circle';
 import { useNow } from '../../hooks/use-now';
@@ -39,9 +38,7 @@ export function RequestMap({ request }: { request: Request }): ReactNode {
           glyph={request.kind === 'checked_in' ? KIND_GLYPHS.checked_in : undefined}
         />
       )}
-      {people.map((member) => (
-        <MemberPin key={member.id} member={member} slot={fanSlot(pinOf(member.id), pins)} />
-      ))}
+      <MemberPins members={people} />
     </CircleMap>
   );
 }

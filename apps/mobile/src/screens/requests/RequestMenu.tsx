@@ -1,38 +1,32 @@
 import { useState, type ReactNode } from 'react';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { SmallButton } from '../../components/SmallButton';
 import { KIND_NAMES } from '../../requests/request-words';
-import { AskRow } from './AskRow';
 import { KIND_GLYPHS } from './kind-glyphs';
+import { useAsk } from './use-ask';
 
 interface RequestMenuProps {
   onHeadTo(kind: 'onmyway' | 'walk'): void;
   onRequest(requestId: string): void;
 }
 
-/** A button over the map, for the requests that have none in its action row. */
+/** A menu of the requests that have no button in the map's action row. */
 export function RequestMenu({ onHeadTo, onRequest }: RequestMenuProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  const ask = useAsk((requestId) => {
+    setOpen(false);
+    onRequest(requestId);
+  });
 
   function headTo(kind: 'onmyway' | 'walk'): void {
     setOpen(false);
     onHeadTo(kind);
   }
 
-  function openRequest(requestId: string): void {
-    setOpen(false);
-    onRequest(requestId);
-  }
-
   return (
     <>
-      <IconButton
-        glyph={KIND_GLYPHS.onmyway}
-        label="More requests"
-        isFloating
-        onPress={() => setOpen(true)}
-      />
+      <SmallButton glyph={KIND_GLYPHS.onmyway} label="Requests" onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title="Requests" onClose={() => setOpen(false)}>
           <Row
@@ -47,7 +41,12 @@ export function RequestMenu({ onHeadTo, onRequest }: RequestMenuProps): ReactNod
             detail="Have your circle follow you until you arrive"
             onPress={() => headTo('walk')}
           />
-          <AskRow onRequest={openRequest} />
+          <Row
+            glyph={KIND_GLYPHS.checkin}
+            title="Ask everyone to check in"
+            detail={ask.error ?? 'They have 30 minutes to answer'}
+            onPress={ask.run}
+          />
         </Sheet>
       )}
     </>

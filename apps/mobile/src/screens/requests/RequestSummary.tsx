@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/use-now';
 import { isActive, type Request } from '../../requests/request';
 import { requestTitle } from '../../requests/request-words';
 import { usePalette } from '../../theme/palette-context';
-import { MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
 import { KIND_GLYPHS } from './kind-glyphs';
 import { useRequestStatus } from './use-requests';
 
@@ -26,7 +26,9 @@ export function RequestSummary(props: RequestSummaryProps): ReactNode {
   const now = useNow();
   const status = useRequestStatus(request);
   const isLive = isActive(request, now);
-  const lines = isCompact ? 1 : 3;
+  const fit = isCompact
+    ? { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE.bar }
+    : { numberOfLines: 3 };
 
   return (
     <Pressable
@@ -43,11 +45,15 @@ export function RequestSummary(props: RequestSummaryProps): ReactNode {
         <Icon glyph={KIND_GLYPHS[request.kind]} tone={isLive ? 'onAction' : 'secondary'} />
       </View>
       <View style={styles.lines}>
-        <Text variant="strong" numberOfLines={lines}>
+        <Text variant="strong" {...fit}>
           {requestTitle(request, useCircle(), now)}
         </Text>
-        <Text variant="detail" tone="secondary" numberOfLines={lines}>
-          <Text variant={isLive ? 'detailStrong' : 'detail'} tone={status.tone}>
+        <Text variant="detail" tone="secondary" {...fit}>
+          <Text
+            variant={isLive ? 'detailStrong' : 'detail'}
+            tone={status.tone}
+            maxFontSizeMultiplier={fit.maxFontSizeMultiplier}
+          >
             {status.text}
           </Text>
           {request.spot?.name !== undefined && ` · ${request.spot.name}`}

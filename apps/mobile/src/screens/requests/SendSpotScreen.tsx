@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorText } from '../../components/ErrorText';
 import { Inset } from '../../components/Inset';
 import { CircleMap } from '../../components/map/CircleMap';
-import { MemberPin } from '../../components/map/MemberPin';
+import { Pin } from '../../components/map/Pin';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -60,7 +60,7 @@ export function SendSpotScreen(props: SendSpotScreenProps): ReactNode {
         <>
           <View style={styles.map}>
             <CircleMap frame={frame} isStill>
-              <MemberPin member={me} />
+              <Pin members={[me]} />
             </CircleMap>
           </View>
           <OwnSpotRow />

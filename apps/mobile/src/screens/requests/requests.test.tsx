@@ -50,7 +50,7 @@ it('starts a walk to an address found by search', async () => {
   const [ada] = await world.circleOf(2);
   show(ada);
 
-  await tap('More requests');
+  await tap('Requests');
   await tap('Walk with me');
   await type('Search for an address', '12 mill');
   await tap('12 Mill Lane');

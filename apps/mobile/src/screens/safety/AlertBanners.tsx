@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { ALERT_GLYPHS } from '../../components/AlertBadge';
 import { Banner } from '../../components/Banner';
+import { useAlerts } from '../../hooks/use-alerts';
 import { useApp } from '../../hooks/use-app';
 import { deliveryOf, isOpen, type Alert } from '../../safety/alert';
 import { alertHeadline, DELIVERY_WORDS } from '../../safety/alert-words';
-import { ALERT_GLYPHS } from './AlertBadge';
-import { useAlerts } from './use-alerts';
 
 /** One for each open alert, whichever circles it is in. */
 export function AlertBanners(): ReactNode {

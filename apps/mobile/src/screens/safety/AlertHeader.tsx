@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ALERT_GLYPHS } from '../../components/AlertBadge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useCircle } from '../../hooks/use-circle';
@@ -9,7 +10,6 @@ import { alertHeadline, alertStory } from '../../safety/alert-words';
 import { PaletteContext } from '../../theme/palette-context';
 import { EMERGENCY } from '../../theme/palettes';
 import { SPACE } from '../../theme/tokens';
-import { ALERT_GLYPHS } from './AlertBadge';
 
 export function AlertHeader({ alert }: { alert: Alert }): ReactNode {
   return (

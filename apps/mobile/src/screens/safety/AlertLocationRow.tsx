@@ -2,10 +2,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/Row';
+import { useLabel } from '../../hooks/use-label';
 import { useNow } from '../../hooks/use-now';
 import type { AlertLocation } from '../../safety/alert-record';
 import { coordinatesOf, locationLine } from '../../safety/alert-words';
-import { useAddress } from './use-address';
 
 interface AlertLocationRowProps {
   location: AlertLocation | undefined;
@@ -14,7 +14,7 @@ interface AlertLocationRowProps {
 
 /** Gives the coordinates too, for reading out to a dispatcher. */
 export function AlertLocationRow({ location, battery }: AlertLocationRowProps): ReactNode {
-  const address = useAddress(location);
+  const address = useLabel(location);
   const now = useNow();
 
   if (!location) {

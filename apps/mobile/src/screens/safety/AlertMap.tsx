@@ -1,14 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Member } from '../../circles/circle';
+import { ALERT_GLYPHS } from '../../components/AlertBadge';
 import { Icon } from '../../components/Icon';
 import { CircleMap } from '../../components/map/CircleMap';
-import { MemberPin } from '../../components/map/MemberPin';
+import { Pin } from '../../components/map/Pin';
 import { useViews } from '../../hooks/use-app';
 import type { Alert } from '../../safety/alert';
 import type { AlertLocation } from '../../safety/alert-record';
 import { ALARM_FILL } from '../../theme/palettes';
-import { ALERT_GLYPHS } from './AlertBadge';
 
 const SIDE = 44;
 
@@ -27,7 +27,7 @@ export function AlertMap({ alert, member, location }: AlertMapProps): ReactNode 
     <View style={styles.map}>
       <CircleMap frame={frame} isStill>
         {member && location !== alert.location ? (
-          <MemberPin member={member} />
+          <Pin members={[member]} />
         ) : (
           <>
             <Disc centre={location} radiusM={location.accuracyM} color={ALARM_FILL.fill} />

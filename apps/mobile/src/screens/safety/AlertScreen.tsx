@@ -14,6 +14,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
+import { useAlerts } from '../../hooks/use-alerts';
 import { useApp } from '../../hooks/use-app';
 import { useCircle } from '../../hooks/use-circle';
 import { useNow } from '../../hooks/use-now';
@@ -30,7 +31,6 @@ import { ComingButton } from './ComingButton';
 import { EmergencyCallRows } from './EmergencyCallRows';
 import { MyAlertScreen } from './MyAlertScreen';
 import { ResponderLines } from './ResponderLines';
-import { useAlerts } from './use-alerts';
 
 interface AlertScreenProps {
   alertId: string;

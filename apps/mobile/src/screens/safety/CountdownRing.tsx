@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useApp } from '../../hooks/use-app';
 import { useNow } from '../../hooks/use-now';
 import type { Haptic } from '../../ports/haptics';
@@ -17,6 +18,7 @@ import { formatCount } from '../../words/format';
 
 const STROKE = 8;
 const REDRAW_MS = 100;
+const SPOKEN_AT_SECONDS = [45, 30, 20, 10];
 const Arc = Animated.createAnimatedComponent(Circle);
 
 interface CountdownRingProps {
@@ -31,6 +33,9 @@ interface CountdownRingProps {
 export function CountdownRing({ dueTs, totalMs, side, haptic }: CountdownRingProps): ReactNode {
   const { clock, ports } = useApp();
   const seconds = Math.max(1, Math.ceil((dueTs - useNow(REDRAW_MS)) / SECOND_MS));
+  const timeLeft = `${formatCount(seconds, 'second')} left`;
+  useAnnouncement(SPOKEN_AT_SECONDS.includes(seconds) ? timeLeft : undefined);
+
   const circle = { cx: side / 2, cy: side / 2, r: (side - STROKE) / 2, strokeWidth: STROKE };
   const length = 2 * Math.PI * circle.r;
   const spent = useSharedValue(0);
@@ -48,7 +53,7 @@ export function CountdownRing({ dueTs, totalMs, side, haptic }: CountdownRingPro
     <View
       accessible
       role="timer"
-      aria-label={`${formatCount(seconds, 'second')} left`}
+      aria-label={timeLeft}
       style={[styles.middle, { width: side, height: side }]}
     >
       <View style={styles.ring}>

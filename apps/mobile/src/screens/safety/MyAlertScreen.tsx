@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { CeremonyScreen } from '../../components/CeremonyScreen';
 import { Text } from '../../components/Text';
+import { useAlerts } from '../../hooks/use-alerts';
 import { useApp } from '../../hooks/use-app';
 import { useNow } from '../../hooks/use-now';
 import { canLocate } from '../../location/access';
@@ -14,7 +15,6 @@ import { DeliveryStatus } from './DeliveryStatus';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
 import { MarkSafeSheet } from './MarkSafeSheet';
 import { ResponderLines } from './ResponderLines';
-import { useAlerts } from './use-alerts';
 import { WhereYouAre } from './WhereYouAre';
 
 interface StepProps {

@@ -1,12 +1,12 @@
 import { DAY_MS } from '@homeport/shared';
 import type { ReactNode } from 'react';
+import { ALERT_GLYPHS } from '../../components/AlertBadge';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useAlerts } from '../../hooks/use-alerts';
 import { useCircle } from '../../hooks/use-circle';
 import { useNow } from '../../hooks/use-now';
 import { alertHeadline, alertStory } from '../../safety/alert-words';
-import { ALERT_GLYPHS } from './AlertBadge';
-import { useAlerts } from './use-alerts';
 
 const SHOWN_FOR_MS = 3 * DAY_MS;
 

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Centrepiece } from '../../components/Centrepiece';
 import { CeremonyScreen } from '../../components/CeremonyScreen';
 import { Text } from '../../components/Text';
+import { useAlerts } from '../../hooks/use-alerts';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useApp } from '../../hooks/use-app';
 import { isMyEmergency } from '../../safety/alert';
@@ -13,7 +14,6 @@ import { CountdownRing } from './CountdownRing';
 import { EmergencyCallButtons } from './EmergencyCallButtons';
 import { MyAlertScreen } from './MyAlertScreen';
 import { SosButton } from './SosButton';
-import { useAlerts } from './use-alerts';
 
 const SIDE = 200;
 

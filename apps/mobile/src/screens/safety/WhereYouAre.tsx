@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/use-app';
+import { useLabel } from '../../hooks/use-label';
 import { useNow } from '../../hooks/use-now';
 import type { Alert } from '../../safety/alert';
 import { coordinatesOf, locationLine } from '../../safety/alert-words';
-import { useAddress } from './use-address';
 
 /** The first thing that a dispatcher asks. */
 export function WhereYouAre({ alert: { circleId, memberId } }: { alert: Alert }): ReactNode {
   const position = useStore(useApp().positions.storeOf(circleId), (pins) => pins[memberId]);
-  const address = useAddress(position);
+  const address = useLabel(position);
   const now = useNow();
   if (!position) return null;
 

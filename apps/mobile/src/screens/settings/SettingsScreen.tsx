@@ -30,7 +30,10 @@ export type SettingsPage =
 
 export function SettingsScreen({ onOpen }: { onOpen(page: SettingsPage): void }): ReactNode {
   const { profile } = useStore(useApp().identity.store);
-  const seatsTaken = `${useMembers().length} of ${useLimits().members}`;
+  const people = useMembers().length;
+  const limit = useLimits().members;
+  const seatsTaken =
+    people > limit ? `${people} people, and no one new can join` : `${people} of ${limit}`;
 
   return (
     <Screen title="Settings" status={useCircle().name}>

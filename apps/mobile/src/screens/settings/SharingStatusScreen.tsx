@@ -20,7 +20,7 @@ export function SharingStatusScreen({ onBack }: { onBack(): void }): ReactNode {
     <Screen title="Sharing status" onBack={onBack}>
       <CheckRow
         title="Sharing"
-        fine="On"
+        fine="Not paused"
         problem="You have paused sharing."
         hasProblem={isPaused}
         fix={{ label: 'Resume', run: app.sharing.resume }}

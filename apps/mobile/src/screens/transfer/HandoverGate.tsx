@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Loading } from '../../components/Loading';
 import { useAction } from '../../hooks/use-action';
 import { useApp } from '../../hooks/use-app';
+import { useBackButton } from '../../hooks/use-back-button';
 
 /** Covers the app from the moment that it starts moving to another phone. */
 export function HandoverGate({ children }: { children: ReactNode }): ReactNode {
@@ -27,6 +28,7 @@ export function HandoverGate({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Sending(): ReactNode {
+  useBackButton();
   return (
     <CeremonyScreen title="Moving your circles" lead="Keep both phones awake and on this Wi-Fi.">
       <Loading label="Sending…" />

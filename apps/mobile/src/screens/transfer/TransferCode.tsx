@@ -1,11 +1,14 @@
 import { formatCode } from '@homeport/crypto';
 import { MINUTE_MS, SECOND_MS } from '@homeport/shared';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button } from '../../components/Button';
 import { Centrepiece } from '../../components/Centrepiece';
 import { CeremonyScreen } from '../../components/CeremonyScreen';
+import { Halo } from '../../components/Halo';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/use-now';
 import { INK, LIGHT } from '../../theme/palettes';
@@ -36,7 +39,11 @@ export function TransferCode({
         lead="Nothing was moved. A code lasts 10 minutes."
         onBack={onBack}
         footer={<Button label="Show a new code" onPress={onRenew} />}
-      />
+      >
+        <Halo>
+          <Icon glyph={TimerOff} size="huge" />
+        </Halo>
+      </CeremonyScreen>
     );
   }
 

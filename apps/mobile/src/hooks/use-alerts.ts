@@ -1,12 +1,16 @@
 import { useStore } from 'zustand';
-import { useApp } from '../../hooks/use-app';
-import { isOpen, type Alert } from '../../safety/alert';
+import { isOpen, type Alert } from '../safety/alert';
+import { useApp } from './use-app';
 
 /** In every circle, newest first. */
 export function useAlerts(): Alert[] {
   return useStore(useApp().safety.alerts.list.store).alerts;
 }
 
+export function useOpenAlerts(): Alert[] {
+  return useAlerts().filter(isOpen);
+}
+
 export function useOpenAlertOf(memberId: string): Alert | undefined {
-  return useAlerts().find((alert) => alert.memberId === memberId && isOpen(alert));
+  return useOpenAlerts().find((alert) => alert.memberId === memberId);
 }

@@ -2,10 +2,10 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/Badge';
-import type { Glyph } from '../../components/Icon';
-import type { Alert } from '../../safety/alert';
-import { KIND_WORDS } from '../../safety/alert-words';
+import { Badge } from './Badge';
+import type { Glyph } from './Icon';
+import type { Alert } from '../safety/alert';
+import { KIND_WORDS } from '../safety/alert-words';
 
 export const ALERT_GLYPHS: Record<Alert['kind'], Glyph> = {
   sos: Siren,
