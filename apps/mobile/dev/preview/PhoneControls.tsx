@@ -7,6 +7,7 @@ import { DrivingControls } from './DrivingControls';
 import { FindControls } from './FindControls';
 import type { PreviewPhone } from './preview-phone';
 import { SafetyControls } from './SafetyControls';
+import { SystemControls } from './SystemControls';
 import { travel } from './travel';
 import { Tray } from './Tray';
 
@@ -69,6 +70,7 @@ export function PhoneControls({ phone }: { phone: PreviewPhone }): ReactNode {
       <SafetyControls phone={phone} />
       <BillingControls phone={phone} />
       <ChatControls phone={phone} />
+      <SystemControls phone={phone} />
       <Tray ports={ports} />
     </>
   );

@@ -6,6 +6,11 @@ import type { PreviewPhones } from './preview-phone';
 
 const IS_ASSEMBLED = 'demo family';
 
+/** A page that was closed while the family assembled has left phones that are half set up. */
+export function discardHalfAFamily(): void {
+  if (!localStorage.getItem(IS_ASSEMBLED)) localStorage.clear();
+}
+
 /** Ada starts a circle and the others join it, through the same code that the screens call. */
 export async function assembleDemoFamily({ Ada, Ben, Cleo, New }: PreviewPhones): Promise<void> {
   if (localStorage.getItem(IS_ASSEMBLED)) return;

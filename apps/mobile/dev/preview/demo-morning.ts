@@ -58,4 +58,5 @@ export async function addDemoMorning(phones: PreviewPhones, circleId: string): P
   const { places, newId } = Ada.app;
   places.save(circleId, { ...usual, ...Home, id: newId(), name: 'Home', note: 'Feed the cat' });
   places.save(circleId, { ...usual, ...School, id: newId(), name: 'School', note: '' });
+  await Ada.app.tasks.settled();
 }

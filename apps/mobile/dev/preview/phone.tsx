@@ -1,6 +1,7 @@
 import { createJumpingClock } from '@homeport/api/dev/jumping-clock';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { GRID_MAP } from '../../src/components/grid-map/grid-map';
 import { createApp } from '../../src/create-app';
 import { createStandIns } from '../stand-ins';
 import { STAND_IN_VIEWS } from '../stand-ins/views';
@@ -30,7 +31,9 @@ addEventListener('pagehide', () => {
   if (!isStartingOver) localStorage.setItem(hardwareKey, JSON.stringify(hardware));
 });
 
+const hasTiles = !new URLSearchParams(location.search).has('no-tiles');
+const views = hasTiles ? STAND_IN_VIEWS : { ...STAND_IN_VIEWS, map: GRID_MAP };
 const app = await createApp(ports);
 const screen = document.body.appendChild(document.createElement('main'));
-createRoot(screen).render(<App app={app} views={STAND_IN_VIEWS} />);
+createRoot(screen).render(<App app={app} views={views} />);
 window.parent.addPhone(window.name, { app, ports, clock });

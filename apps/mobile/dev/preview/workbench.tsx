@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { createStore, useStore } from 'zustand';
-import { assembleDemoFamily } from './demo-family';
+import { assembleDemoFamily, discardHalfAFamily } from './demo-family';
 import { PhoneControls } from './PhoneControls';
 import { PHONE_NAMES, type PreviewPhones } from './preview-phone';
 
@@ -39,12 +39,17 @@ function Workbench(): ReactNode {
         <h1>Homeport preview</h1>
         <span>{useStore(status)}</span>
         <button onClick={startOver}>Start over</button>
+        {query.has('no-tiles') ? (
+          <a href="?">With map tiles</a>
+        ) : (
+          <a href="?no-tiles">Without map tiles</a>
+        )}
       </header>
       <div className="phones">
         {PHONE_NAMES.map((name) => (
           <section key={name} aria-label={name}>
             <h2>{name}</h2>
-            <iframe name={name} title={name} src="./phone.html" {...size} />
+            <iframe name={name} title={name} src={`./phone.html${location.search}`} {...size} />
             {phones[name] && <PhoneControls phone={phones[name]} />}
           </section>
         ))}
@@ -53,4 +58,5 @@ function Workbench(): ReactNode {
   );
 }
 
+discardHalfAFamily();
 createRoot(document.body.appendChild(document.createElement('main'))).render(<Workbench />);
