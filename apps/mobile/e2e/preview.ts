@@ -48,9 +48,19 @@ export async function startPreview() {
   };
 }
 
-async function openWorkbench(browser, url, relay, { width = 390, height = 800, scale = 1 }) {
+/** A zone where it is now that hour of the day. These zones' names count hours behind UTC. */
+function timeZoneAt(localHour) {
+  const behind = ((new Date().getUTCHours() - localHour + 36) % 24) - 12;
+  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
+}
+
+async function openWorkbench(browser, url, relay, { width = 390, height = 800, localHour = 12 }) {
   const viewport = { width: 4 * width + 100, height: height + 400 };
-  const page = await browser.newPage({ viewport, deviceScaleFactor: scale, locale: 'en-US' });
+  const page = await browser.newPage({
+    viewport,
+    timezoneId: timeZoneAt(localHour),
+    locale: 'en-US',
+  });
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   await page.goto(`${url}?width=${width}&height=${height}`);
