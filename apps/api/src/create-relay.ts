@@ -5,7 +5,7 @@ import { MAX_ACTS_IN_FLIGHT, MAX_BODY_BYTES, MINUTE_MS, Refusal } from '@homepor
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { limitInFlight } from './auth/limit-in-flight';
-import { createQuota } from './auth/quota';
+import { createQuota, createSlots } from './auth/quota';
 import { requireToken } from './auth/require-token';
 import { createPointWriter } from './db/point-writer';
 import { deleteExpired } from './jobs/delete-expired';
@@ -28,6 +28,7 @@ import { mediaRoutes } from './routes/media';
 import { memberRoutes } from './routes/members';
 import { addMetrics } from './routes/metrics';
 import { pushRoutes } from './routes/push';
+import { createSlowLane } from './routes/slow-lane';
 import { acceptSockets } from './ws/accept-sockets';
 import { createAnnouncer } from './ws/announcer';
 import { createFeed } from './ws/feed';
@@ -88,8 +89,9 @@ function assemble(parts: RelayParts): Relay {
     announce,
     feed: createFeed({ db, log, sockets, rosters, announce }),
     pointWriter: createPointWriter({ db, clock, instanceId }),
+    slowLane: createSlowLane(),
     actQuota: createQuota(clock, settings.ACTS_PER_MINUTE, MINUTE_MS),
-    actsInFlight: createQuota(clock, MAX_ACTS_IN_FLIGHT, MINUTE_MS),
+    actsInFlight: createSlots(clock, MAX_ACTS_IN_FLIGHT),
   };
 }
 

@@ -8,6 +8,7 @@ import type { Verifiers } from './billing/verifier';
 import type { Database } from './db/database';
 import type { PointWriter } from './db/point-writer';
 import type { PushSender } from './push/push-sender';
+import type { SlowLane } from './routes/slow-lane';
 import type { RelaySettings } from './settings';
 import type { Announcer } from './ws/announcer';
 import type { Feed } from './ws/feed';
@@ -32,6 +33,7 @@ export interface Relay extends RelayParts {
   announce: Announcer;
   feed: Feed;
   pointWriter: PointWriter;
+  slowLane: SlowLane;
   actQuota: Quota;
   actsInFlight: Quota;
 }

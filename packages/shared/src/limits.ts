@@ -6,6 +6,7 @@ export const MAX_INVITE_CHARS = 200 * 1024;
 export const MAX_POINTS_PER_BATCH = 100;
 export const POINTS_PER_PAGE = 500;
 export const RECORDS_PER_PAGE = 200;
+export const MAX_RECORD_PAGE_CHARS = 1024 * 1024;
 
 export const MAX_CIRCLES_PER_DEVICE = 10;
 export const MAX_OPEN_INVITES = 20;

@@ -1,4 +1,4 @@
-import { Refusal, type Clock } from '@homeport/shared';
+import { HOUR_MS, Refusal, type Clock } from '@homeport/shared';
 
 export interface Quota {
   /** False once `key` has used up this window's allowance. */
@@ -32,8 +32,14 @@ export function createQuota(clock: Clock, allowance: number, windowMs: number): 
     },
 
     refund(key) {
-      const count = spent.get(key);
-      if (count) spent.set(key, count - 1);
+      const count = spent.get(key) ?? 0;
+      if (count > 1) spent.set(key, count - 1);
+      else spent.delete(key);
     },
   };
+}
+
+/** A quota of work under way, freed by a refund. Should one go missing, the next hour frees it. */
+export function createSlots(clock: Clock, allowance: number): Quota {
+  return createQuota(clock, allowance, HOUR_MS);
 }

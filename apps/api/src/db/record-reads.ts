@@ -1,6 +1,7 @@
 import {
   HISTORY_TYPES,
   historyStartTs,
+  MAX_RECORD_PAGE_CHARS,
   RECORDS_PER_PAGE,
   TRUST_TYPES,
   type RecordPage,
@@ -77,8 +78,19 @@ export async function readRecordPage(
   const { joinedTs } = requireSeat(await readRoster(db, circleId), deviceId);
   const keptFromTs = historyStartTs(await findSubscription(db, circleId), now);
   const { lastRecordTs: lastTs } = await requireCircle(db, circleId);
-  const page = await recordPage(db).execute({ circleId, afterTs, lastTs, joinedTs, keptFromTs });
+  const found = await recordPage(db).execute({ circleId, afterTs, lastTs, joinedTs, keptFromTs });
 
-  const endOfFullPage = page[RECORDS_PER_PAGE - 1];
-  return { records: page, cursorTs: endOfFullPage?.ts ?? lastTs, hasMore: Boolean(endOfFullPage) };
+  const page = asManyAsFit(found);
+  const isFull = page.length < found.length || page.length === RECORDS_PER_PAGE;
+  const endOfFullPage = isFull ? page.at(-1) : undefined;
+  return { records: page, cursorTs: endOfFullPage?.ts ?? lastTs, hasMore: isFull };
+}
+
+function asManyAsFit(found: StoredRecord[]): StoredRecord[] {
+  let chars = 0;
+  for (const [index, record] of found.entries()) {
+    chars += record.envelope.length;
+    if (chars > MAX_RECORD_PAGE_CHARS) return found.slice(0, index);
+  }
+  return found;
 }

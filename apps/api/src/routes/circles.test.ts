@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS, END_OF_TIME, MAX_BODY_BYTES } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { newCircle, newClient, newInvite, sealed } from '../testing/client';
+import { newCircle, newClient, newInvite, recordAct, sealed } from '../testing/client';
 import { createTestRelay } from '../testing/test-relay';
 
 const relay = createTestRelay();
@@ -210,5 +210,37 @@ describe('a bad request', () => {
     expect(await client.post('/v1/acts', { filler: 'x'.repeat(MAX_BODY_BYTES) })).toMatchObject({
       code: 'too_large',
     });
+  });
+});
+
+describe('a circle of large records', () => {
+  async function circleFilledWith(type, count) {
+    const { circleId, path, clients } = await newCircle(relay.url, 2);
+    const [ada, ben] = clients;
+    const putOne = () => ben.post('/v1/acts', recordAct(circleId, type, sealed(1, 36_000)));
+    for (let sent = 0; sent < count; sent++) await putOne();
+    return { path, ada, ben, putOne };
+  }
+
+  it('gives them all, in shorter pages', async () => {
+    const { path, ada } = await circleFilledWith('trip', 30);
+
+    const first = await ada.get(`${path}/records?afterTs=0`);
+    const second = await ada.get(`${path}/records?afterTs=${first.cursorTs}`);
+
+    expect([first, second]).toMatchObject([
+      { hasMore: true, records: { length: 23 } },
+      { hasMore: false, records: { length: 9 } },
+    ]);
+  });
+
+  it('can still remove a member who has used up its room for cards', async () => {
+    const { path, ada, ben, putOne } = await circleFilledWith('card', 117);
+    expect(await putOne()).toMatchObject({ code: 'too_large' });
+
+    const seatIds = [ada.memberId, ben.memberId];
+    const removal = { record: sealed(), seatIds, removedId: ben.memberId };
+
+    expect(await ada.post(`${path}/rotations`, removal)).toEqual({ status: 204 });
   });
 });

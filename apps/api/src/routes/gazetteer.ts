@@ -10,7 +10,7 @@ import type { Api, Relay } from '../relay';
 const decompress = promisify(gunzip);
 
 /** These take no token, so that a cell is not tied to a member. */
-export function gazetteerRoutes(api: Api, { db, settings }: Relay): void {
+export function gazetteerRoutes(api: Api, { db, settings, slowLane }: Relay): void {
   const max = settings.GAZETTEER_REQUESTS_PER_MINUTE;
   const config = { rateLimit: { max, timeWindow: MINUTE_MS } };
   const addressCells = createPackedCells(db, addressCell);
@@ -19,17 +19,19 @@ export function gazetteerRoutes(api: Api, { db, settings }: Relay): void {
   api.post(
     '/v1/gazetteer/addresses',
     { config, schema: { body: AddressCellQuery } },
-    async ({ body }, reply) => sendCell(reply, await addressCells(body)),
+    async (request, reply) =>
+      sendCell(reply, await slowLane(request, () => addressCells(request.body))),
   );
 
   api.post(
     '/v1/gazetteer/help',
     { config, schema: { body: HelpCellQuery } },
-    async ({ body }, reply) => sendCell(reply, await helpCells(body)),
+    async (request, reply) =>
+      sendCell(reply, await slowLane(request, () => helpCells(request.body))),
   );
 
-  api.post('/v1/gazetteer/search', { config, schema: { body: SearchQuery } }, async ({ body }) => ({
-    matches: await search(db, body),
+  api.post('/v1/gazetteer/search', { config, schema: { body: SearchQuery } }, async (request) => ({
+    matches: await slowLane(request, () => search(db, request.body)),
   }));
 }
 

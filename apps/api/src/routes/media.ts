@@ -16,7 +16,7 @@ const SealedFile = z
   .instanceof(Buffer, { error: `must be sent as ${MEDIA_CONTENT_TYPE}` })
   .refine((bytes) => bytes.length > 0, 'must not be empty');
 
-export function mediaRoutes(api: Api, { db, clock }: Relay): void {
+export function mediaRoutes(api: Api, { db, clock, slowLane }: Relay): void {
   api.addContentTypeParser(MEDIA_CONTENT_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
@@ -30,13 +30,17 @@ export function mediaRoutes(api: Api, { db, clock }: Relay): void {
     async (request, reply) => {
       const upload = { id: request.params.mediaId, kind: request.query.kind, sealed: request.body };
       requireMediaFits(upload.kind, upload.sealed);
-      await asMember(db, callerOf(request, clock), (locked) => putMedia(locked, upload));
+      await slowLane(request, () =>
+        asMember(db, callerOf(request, clock), (locked) => putMedia(locked, upload)),
+      );
       return reply.code(204).send();
     },
   );
 
   api.get(PATH, { schema: { params: MediaParams } }, async (request, reply) => {
-    const sealed = await readMedia(db, callerOf(request, clock), request.params.mediaId);
+    const sealed = await slowLane(request, () =>
+      readMedia(db, callerOf(request, clock), request.params.mediaId),
+    );
     return reply.type(MEDIA_CONTENT_TYPE).header('cache-control', 'no-store').send(sealed);
   });
 }
