@@ -20,6 +20,10 @@ describe('the pin', () => {
     expect(isNewer(second, arriving(Date.parse('2035-03-10'), at('12:07'), 1))).toBe(true);
   });
 
+  it('moves on after the sender has lost count', () => {
+    expect(isNewer(arriving(at('12:11'), at('12:12'), 1), second)).toBe(true);
+  });
+
   it("moves on after the sender's clock is set back", () => {
     expect(isNewer(arriving(at('11:11'), at('12:12'), 3), second)).toBe(true);
   });

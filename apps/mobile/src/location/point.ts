@@ -36,5 +36,7 @@ export function toPosition(point: NumberedPoint, id: string, receivedUs: number)
 }
 
 export function isNewer(next: Position, current: Position | undefined): boolean {
-  return next.number > (current?.number ?? 0);
+  if (!current || next.number > current.number) return true;
+  // A phone whose power was cut may have lost its last writes, and so use a number again.
+  return next.ts > current.ts && next.receivedUs > current.receivedUs;
 }
