@@ -1,6 +1,6 @@
 import type { Clock } from '@homeport/shared';
 
-const SLICE_MS = 15;
+const SLICE_MS = 10;
 
 /** Visits every item, with breaks in which the screen can draw and answer touches. */
 export async function inSlices<Item>(

@@ -6,7 +6,7 @@ import { inSlices } from '../core/in-slices';
 import type { Snapshots } from './snapshots';
 
 /** Few enough to open and store between two frames. */
-const POINTS_PER_RUN = 10;
+const POINTS_PER_RUN = 5;
 
 /** Fetches the points that the phone has missed. */
 export interface PointLog {
