@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, moveBy, SECOND_MS } from '@homeport/shared';
+import { HOUR_MS, moveBy, SECOND_MS } from '@homeport/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
