@@ -43,7 +43,8 @@ export function stopTimesLine(stop: DayStop, now: number): string {
 
 function spanOf(stop: DayStop, isToday: boolean): string {
   const [arrival, departure] = [formatClock(stop.startTs), formatClock(stop.endTs)];
-  if (stop.beganEarlier) return stop.goesOn ? 'All day' : `Until ${departure}`;
+  if (stop.beganEarlier && stop.goesOn) return isToday ? 'All day so far' : 'All day';
+  if (stop.beganEarlier) return `Until ${departure}`;
   if (stop.goesOn) return `${isToday ? 'Since' : 'From'} ${arrival}`;
   return `${arrival} – ${departure}`;
 }

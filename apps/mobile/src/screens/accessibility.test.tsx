@@ -36,7 +36,7 @@ function controlsOnScreen() {
     });
 }
 
-it('leaves no control on any screen without its role or its name', async () => {
+it('leaves no control on a walk through the screens undescribed', async () => {
   const [ada, ben] = await world.circleOf(2);
   ben.app.chat.react(ben.circle.id, ben.app.chat.sendText(ben.circle.id, 'Hello'), '❤️');
   await sendSos(ben);
@@ -50,4 +50,4 @@ it('leaves no control on any screen without its role or its name', async () => {
 
   expect(controls.length).toBeGreaterThan(WALK.length);
   expect(controls.filter(({ role, name }) => !role || !name)).toEqual([]);
-}, 120_000);
+});

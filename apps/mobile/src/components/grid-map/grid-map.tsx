@@ -6,22 +6,16 @@ import { CameraContext, project, toSvgPoints } from './camera';
 import { GridSurface } from './GridSurface';
 import { Layer } from './Layer';
 
-function Marker({
-  at,
-  width,
-  height,
-  anchor,
-  label,
-  onPress,
-  children,
-}: MapMarkerProps): ReactNode {
+function Marker(props: MapMarkerProps): ReactNode {
+  const { at, width, height, anchor, label, isOnTop, onPress, children } = props;
   const { x, y } = project(useContext(CameraContext), at);
+  const box = { left: x - anchor.x, top: y - anchor.y, width, height };
   return (
     <Pressable
       role={onPress ? 'button' : 'img'}
       aria-label={label}
       onPress={onPress}
-      style={{ position: 'absolute', left: x - anchor.x, top: y - anchor.y, width, height }}
+      style={{ position: 'absolute', ...box, zIndex: isOnTop ? 1 : 0 }}
     >
       {children}
     </Pressable>

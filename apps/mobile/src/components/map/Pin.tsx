@@ -57,6 +57,7 @@ export function Pin({ members, onPress }: { members: Member[]; onPress?(): void 
         anchor={{ x: size.width / 2, y: size.height }}
         label={label}
         drawingKey={[label, panel, ...faces.map(colorOf)].join()}
+        isOnTop={Boolean(badge)}
         onPress={onPress}
       >
         <View style={styles.pin}>

@@ -9,7 +9,7 @@ const DRAWING_MS = 500;
 const WASH_ALPHA = '33';
 
 export function GoogleMarker(props: MapMarkerProps): ReactNode {
-  const { at, width, height, anchor, label, drawingKey, onPress, children } = props;
+  const { at, width, height, anchor, label, drawingKey, isOnTop, onPress, children } = props;
   const [drawnKey, setDrawnKey] = useState<string>();
 
   useEffect(() => {
@@ -17,21 +17,17 @@ export function GoogleMarker(props: MapMarkerProps): ReactNode {
     return () => clearTimeout(timer);
   }, [drawingKey]);
 
-  // Google wants the anchor inside the marker, so the marker grows to reach one that lies outside.
-  const left = Math.max(0, -anchor.x);
-  const top = Math.max(0, -anchor.y);
-  const box = { width: left + Math.max(width, anchor.x), height: top + Math.max(height, anchor.y) };
-
   return (
     <Marker
       coordinate={toLatLng(at)}
-      anchor={{ x: (left + anchor.x) / box.width, y: (top + anchor.y) / box.height }}
+      anchor={{ x: anchor.x / width, y: anchor.y / height }}
+      zIndex={isOnTop ? 1 : 0}
       accessibilityLabel={label}
       tracksViewChanges={drawnKey !== drawingKey}
       onPress={onPress}
     >
-      <View collapsable={false} style={box}>
-        <View style={{ left, top, width, height }}>{children}</View>
+      <View collapsable={false} style={{ width, height }}>
+        {children}
       </View>
     </Marker>
   );

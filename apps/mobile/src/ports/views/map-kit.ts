@@ -31,6 +31,8 @@ export interface MapMarkerProps {
   label: string;
   /** Changes whenever the children look different, because a native marker is drawn once. */
   drawingKey: string;
+  /** Keeps it above the other markers. */
+  isOnTop?: boolean;
   onPress?(): void;
   children: ReactNode;
 }

@@ -1,4 +1,5 @@
 import { TIER_LIMITS } from '@homeport/shared';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -6,6 +7,7 @@ import { Centrepiece } from '../../components/Centrepiece';
 import { CeremonyScreen } from '../../components/CeremonyScreen';
 import { ErrorText } from '../../components/ErrorText';
 import { Halo } from '../../components/Halo';
+import { Icon } from '../../components/Icon';
 import { Loading } from '../../components/Loading';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/use-action';
@@ -64,6 +66,11 @@ function InviteCode({ onDone, onSubscribe }: InviteScreenProps): ReactNode {
       }
     >
       {create.isBusy && <Loading label="Making a code…" />}
+      {create.error !== undefined && (
+        <Halo>
+          <Icon glyph={CloudOff} size="huge" />
+        </Halo>
+      )}
       {code !== undefined && (
         <Centrepiece>
           <InviteTicket code={code} />
