@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/palette-context';
 import { DURATION_MS, MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
 
@@ -8,6 +8,7 @@ const FLICK_MS = 150;
 
 type Stop = 'low' | 'resting' | 'full';
 const STOPS: Stop[] = ['low', 'resting', 'full'];
+const AFTER_TAP: Record<Stop, Stop> = { low: 'resting', resting: 'full', full: 'resting' };
 
 interface DragSheetProps {
   restingHeight: number;
@@ -43,16 +44,17 @@ export function DragSheet(props: DragSheetProps): ReactNode {
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
-        onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > SPACE.xs,
+        onMoveShouldSetPanResponderCapture: (_, { dy }) => isDrag(dy),
         onPanResponderMove: (_, { dy }) =>
           height.setValue(Math.max(heights.low, Math.min(heights.full, heights[target.stop] - dy))),
-        onPanResponderEnd: (_, { dy, vy }) =>
-          setTarget({ stop: nearestStop(heights, heights[target.stop] - dy - vy * FLICK_MS) }),
+        onPanResponderEnd(_, { dy, vy }) {
+          const thrownTo = heights[target.stop] - dy - vy * FLICK_MS;
+          setTarget({ stop: isDrag(dy) ? nearestStop(heights, thrownTo) : AFTER_TAP[target.stop] });
+        },
       }),
     [height, heights, target],
   );
 
-  const nextStop = target.stop === 'resting' ? 'full' : 'resting';
   return (
     <Animated.View
       style={[
@@ -62,19 +64,25 @@ export function DragSheet(props: DragSheetProps): ReactNode {
     >
       <View {...panHandlers} style={styles.head}>
         <View style={styles.leading}>{leading}</View>
-        <Pressable
+        <View
+          accessible
           role="button"
           aria-label={target.stop === 'full' ? 'Show more of the map' : 'Show more of the list'}
-          onPress={() => setTarget({ stop: nextStop })}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={() => setTarget({ stop: AFTER_TAP[target.stop] })}
           style={styles.handle}
         >
           <View style={[styles.grip, { backgroundColor: palette.outline }]} />
-        </Pressable>
+        </View>
         <View style={styles.trailing}>{trailing}</View>
       </View>
       <ScrollView>{children}</ScrollView>
     </Animated.View>
   );
+}
+
+function isDrag(dy: number): boolean {
+  return Math.abs(dy) > SPACE.xs;
 }
 
 function nearestStop(heights: Record<Stop, number>, height: number): Stop {

@@ -7,8 +7,10 @@ import { Text } from '../../components/Text';
 export function InvitePrompt({ onInvite }: { onInvite(): void }): ReactNode {
   return (
     <Inset>
-      <Text tone="secondary">Send someone a code, and you will see each other here.</Text>
       <Button label="Invite your family" glyph={UserPlus} onPress={onInvite} />
+      <Text variant="detail" tone="secondary" isCentred>
+        Send someone a code, and you will see each other here.
+      </Text>
     </Inset>
   );
 }

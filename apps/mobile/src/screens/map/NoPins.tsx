@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Centrepiece } from '../../components/Centrepiece';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { MAX_TEXT_SCALE } from '../../theme/tokens';
 
 /** Takes the map's place while there is no one to centre it on. */
 export function NoPins({ bottomInset }: { bottomInset: number }): ReactNode {
@@ -11,7 +12,12 @@ export function NoPins({ bottomInset }: { bottomInset: number }): ReactNode {
     <View style={[styles.area, { paddingBottom: bottomInset }]}>
       <Centrepiece>
         <Icon glyph={MapPinOff} tone="secondary" />
-        <Text variant="detail" tone="secondary" isCentred>
+        <Text
+          variant="detail"
+          tone="secondary"
+          isCentred
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
+        >
           No one is on the map right now.
         </Text>
       </Centrepiece>
