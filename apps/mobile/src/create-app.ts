@@ -10,6 +10,7 @@ import { createGazetteer, type Gazetteer } from './gazetteer/gazetteer';
 import { createRetention, type Retention } from './location/retention';
 import { createStatuses, type Statuses } from './location/statuses';
 import { createLock, type Lock } from './lock/lock';
+import { createLateList, type LateList } from './places/late-list';
 import { startPlaceAlerts } from './places/place-alerts';
 import { createPlaces, type Places } from './places/places';
 import { createTimeline, type Timeline } from './places/timeline';
@@ -39,6 +40,7 @@ export interface Homeport extends Core {
   subscriptions: Subscriptions;
   retention: Retention;
   visits: Visits;
+  lateList: LateList;
   timeline: Timeline;
   chat: Chat;
 }
@@ -62,6 +64,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   const safety = createSafety(core, driving);
   const subscriptions = createSubscriptions(core);
   const visits = createVisits(core, places, retention);
+  const lateList = createLateList(core);
   const timeline = createTimeline(core);
   const chat = createChat(core, lock);
   announceCircleChanges(core);
@@ -69,7 +72,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
   keepWidgetsFresh(core);
   followLinks(core);
   retention.onDelete(driving.trips.deleteBefore);
-  startPlaceAlerts(core, { places, visits, retention });
+  startPlaceAlerts(core, { places, visits, retention, lateList });
 
   startCore(core);
   return {
@@ -88,6 +91,7 @@ export async function createApp(ports: Ports): Promise<Homeport> {
     subscriptions,
     retention,
     visits,
+    lateList,
     timeline,
     chat,
   };

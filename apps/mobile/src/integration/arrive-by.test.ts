@@ -2,7 +2,7 @@ import { DAY_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { HOME, PARK, syncAll } from './family';
 import { createWorld } from './harness';
-import { addPlace, jumpTo, placeNotices, settleAt } from './place-steps';
+import { addPlace, jumpTo, placeNotices, placeTitles, settleAt } from './place-steps';
 
 const world = createWorld();
 const LATE = 'Ben may be late for Home';
@@ -130,6 +130,18 @@ describe('a late alert', () => {
     await ada.sync();
 
     expect(placeNotices(ada).at(-1).title).toBe(LATE);
+  });
+
+  it('is followed by one notice of the arrival, not two', async () => {
+    const { ada, ben, home } = await curfew(PARK);
+    await addPlace([ada, ben], { ...home, alertArrive: true });
+    await passCurfew(ada);
+    await ben.moveTo(PARK);
+
+    await settleAt(ben, HOME);
+    await syncAll(ben, ada);
+
+    expect(placeTitles(ada)).toEqual([LATE, 'Ben arrived at Home']);
   });
 
   it('is replaced when an arrival in time syncs late', async () => {

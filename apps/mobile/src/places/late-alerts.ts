@@ -1,10 +1,10 @@
-import { DAY_MS } from '@homeport/shared';
 import { nameOf } from '../circles/circle';
 import type { Core } from '../core/create-core';
 import type { Retention } from '../location/retention';
 import type { Received } from '../ws/record-kind';
 import { countsAsArrival, undoesArrival } from './arrive-by-rule';
 import { dueTimes } from './due-times';
+import type { Late, LateList } from './late-list';
 import { lateWords, type Outcome } from './late-words';
 import type { ArriveBy } from './place';
 import type { PlaceNews } from './place-news';
@@ -12,17 +12,11 @@ import { LATE_RECORD, PLACE_EVENT_RECORD, type DueArrival, type PlaceEvent } fro
 import type { Places } from './places';
 import type { Visits } from './visits';
 
-const FOLLOW_UP_WITHIN_MS = DAY_MS / 2;
-
-interface Late extends DueArrival {
-  /** As far as this phone knows, the member has still not arrived. */
-  isOpen: boolean;
-}
-
 interface LateParts {
   places: Places;
   visits: Visits;
   retention: Retention;
+  lateList: LateList;
   news: PlaceNews;
 }
 
@@ -39,9 +33,9 @@ function isStillWanted({ memberId, dueTs }: DueArrival, arriveBy: ArriveBy | und
 
 /** Shows each late alert once, and replaces it when a place event changes the story. */
 export function announceLateArrivals(core: Core, parts: LateParts): void {
-  const { stores, circles, records, positions } = core;
-  const { places, visits, retention, news } = parts;
-  const storeOf = stores.perCircle<{ lates: Late[] }>('late-alerts', { lates: [] });
+  const { circles, records, positions } = core;
+  const { places, visits, retention, lateList, news } = parts;
+  const { storeOf } = lateList;
   const latesOf = (circleId: string): Late[] => storeOf(circleId).getState().lates;
 
   function report(circleId: string, due: DueArrival, outcome: Outcome, isLive: boolean): void {
@@ -76,10 +70,8 @@ export function announceLateArrivals(core: Core, parts: LateParts): void {
   }
 
   function followUp({ circleId, senderId, body, isLive }: Received<PlaceEvent>): void {
-    const { placeId, type, ts } = body;
-    const late = latesOf(circleId)
-      .filter((it) => it.placeId === placeId && it.memberId === senderId)
-      .find(({ dueTs }) => Math.abs(ts - dueTs) <= FOLLOW_UP_WITHIN_MS);
+    const { type, ts } = body;
+    const late = lateList.concerning(circleId, senderId, body);
     if (!late) return;
 
     if (type === 'arrive' && late.isOpen) report(circleId, late, { kind: 'arrived', ts }, isLive);

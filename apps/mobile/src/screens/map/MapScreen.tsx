@@ -10,6 +10,7 @@ import { LiveRequests } from '../requests/LiveRequests';
 import { RequestMenu } from '../requests/RequestMenu';
 import { AlertBanners } from '../safety/AlertBanners';
 import { FamilyMap } from './FamilyMap';
+import { LateBanners } from './LateBanners';
 import { PermissionBanner } from './PermissionBanner';
 import { QuickActions } from './QuickActions';
 import { SharingBanners } from './SharingBanners';
@@ -47,6 +48,7 @@ export function MapScreen(props: MapScreenProps): ReactNode {
         persistentScrollbar
       >
         <AlertBanners />
+        <LateBanners onMember={props.onMember} />
         <LiveRequests onOpen={props.onRequest} />
         <SharingBanners />
         <PermissionBanner />

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { HOME, SCHOOL, syncAll } from '../../integration/family';
 import { addPlace } from '../../integration/place-steps';
 import { createScreenWorld, show, tap, type } from '../../integration/screen-harness';
+import { LATE_RECORD } from '../../places/place-records';
 
 const world = createScreenWorld();
 
@@ -75,4 +76,19 @@ it("lists a member's stop with its duration", async () => {
   await tap('Ada (you)');
 
   expect(await screen.findByText(/^\d+ min$/)).toBeOnTheScreen();
+});
+
+it('shows a late alert on the map', async () => {
+  const [ada, ben] = await world.circleOf(2);
+  const memberId = ben.circle.myId;
+  const dueTs = new Date(world.clock.now()).setSeconds(0, 0);
+  const time = new Date(dueTs).toISOString().slice(11, 16);
+  const arriveBy = { memberId, time, days: [0, 1, 2, 3, 4, 5, 6], timeZone: 'UTC' };
+  const school = await addPlace([ada, ben], { ...SCHOOL, name: 'School', arriveBy });
+  show(ada);
+
+  const body = { kind: 'late', placeId: school.id, memberId, dueTs };
+  ben.app.records.send(LATE_RECORD, { circleId: ben.circle.id, body });
+
+  expect(await screen.findByText(/^Ben may be late for School/)).toBeOnTheScreen();
 });
