@@ -1,8 +1,11 @@
-import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import { SECOND_MS } from '@homeport/shared';
+import { isHiddenFromAccessibility, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { sendSos } from '../integration/alerts';
 import { createScreenWorld, show, tap } from '../integration/screen-harness';
 
 const world = createScreenWorld();
+const spoken = AccessibilityInfo.announceForAccessibility;
 
 const WALK = [
   ['Family', 'Rename this circle', 'Close', 'Family', 'Join with invite', 'Back'],
@@ -50,4 +53,24 @@ it('leaves no control on a walk through the screens undescribed', async () => {
 
   expect(controls.length).toBeGreaterThan(WALK.length);
   expect(controls.filter(({ role, name }) => !role || !name)).toEqual([]);
+});
+
+it("speaks someone's SOS on whichever screen is open", async () => {
+  const [ada, , cleo] = await world.circleOf(3);
+  show(ada);
+  await tap('Places');
+
+  await sendSos(cleo);
+
+  await waitFor(() => expect(spoken).toHaveBeenCalledWith('Cleo sent an SOS'));
+});
+
+it('speaks the time left to answer a crash prompt', async () => {
+  const [ada] = await world.circleOf(1);
+  ada.app.safety.crashPrompt.open();
+  show(ada);
+
+  world.clock.jump(15 * SECOND_MS);
+
+  await waitFor(() => expect(spoken).toHaveBeenCalledWith(expect.stringMatching(/seconds left$/)));
 });

@@ -7,15 +7,10 @@ import { useCircle, useMembers } from '../../hooks/use-circle';
 import { usePalette } from '../../theme/palette-context';
 import { RADIUS, SPACE } from '../../theme/tokens';
 
-/** The code, under the faces of the people that it leads to. */
+/** The code, over the faces of the people that it leads to. */
 export function InviteTicket({ code }: { code: string }): ReactNode {
   return (
     <View style={[styles.ticket, { backgroundColor: usePalette().panel }]}>
-      <View style={styles.faces}>
-        {useMembers().map((member) => (
-          <Avatar key={member.id} person={member} size="small" />
-        ))}
-      </View>
       <Text
         variant="code"
         tone="action"
@@ -28,6 +23,11 @@ export function InviteTicket({ code }: { code: string }): ReactNode {
       <Text variant="capitals" tone="secondary" isCentred numberOfLines={1}>
         {useCircle().name}
       </Text>
+      <View style={styles.faces}>
+        {useMembers().map((member) => (
+          <Avatar key={member.id} person={member} size="small" />
+        ))}
+      </View>
     </View>
   );
 }

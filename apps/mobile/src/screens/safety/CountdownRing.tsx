@@ -18,7 +18,7 @@ import { formatCount } from '../../words/format';
 
 const STROKE = 8;
 const REDRAW_MS = 100;
-const SPOKEN_AT_SECONDS = [45, 30, 20, 10];
+const SPOKEN_AT_SECONDS = [10, 20, 30, 45];
 const Arc = Animated.createAnimatedComponent(Circle);
 
 interface CountdownRingProps {
@@ -29,12 +29,16 @@ interface CountdownRingProps {
   haptic: Haptic;
 }
 
+function timeLeft(seconds: number): string {
+  return `${formatCount(seconds, 'second')} left`;
+}
+
 /** Digits in a ring that runs out, on the alarm colour. Reduced motion leaves only the digits. */
 export function CountdownRing({ dueTs, totalMs, side, haptic }: CountdownRingProps): ReactNode {
   const { clock, ports } = useApp();
   const seconds = Math.max(1, Math.ceil((dueTs - useNow(REDRAW_MS)) / SECOND_MS));
-  const timeLeft = `${formatCount(seconds, 'second')} left`;
-  useAnnouncement(SPOKEN_AT_SECONDS.includes(seconds) ? timeLeft : undefined);
+  const lastSpoken = SPOKEN_AT_SECONDS.find((at) => seconds <= at && at * SECOND_MS < totalMs);
+  useAnnouncement(lastSpoken === undefined ? undefined : timeLeft(lastSpoken));
 
   const circle = { cx: side / 2, cy: side / 2, r: (side - STROKE) / 2, strokeWidth: STROKE };
   const length = 2 * Math.PI * circle.r;
@@ -53,7 +57,7 @@ export function CountdownRing({ dueTs, totalMs, side, haptic }: CountdownRingPro
     <View
       accessible
       role="timer"
-      aria-label={timeLeft}
+      aria-label={timeLeft(seconds)}
       style={[styles.middle, { width: side, height: side }]}
     >
       <View style={styles.ring}>
