@@ -82,13 +82,14 @@ function assemble(parts: RelayParts): Relay {
   const sockets = createSockets();
   const rosters = createRosterCache(db);
   const announce = createAnnouncer({ db, clock, log, instanceId, sockets, rosters });
+  const feed = createFeed({ db, log, sockets, rosters, announce });
   return {
     ...parts,
     sockets,
     rosters,
     announce,
-    feed: createFeed({ db, log, sockets, rosters, announce }),
-    pointWriter: createPointWriter({ db, clock, instanceId }),
+    feed,
+    pointWriter: createPointWriter({ db, clock, instanceId, catchUp: feed.catchUp }),
     slowLane: createSlowLane(),
     actQuota: createQuota(clock, settings.ACTS_PER_MINUTE, MINUTE_MS),
     actsInFlight: createSlots(clock, MAX_ACTS_IN_FLIGHT),

@@ -18,8 +18,6 @@ export async function putPoints(
   });
 
   const fresh = await pointWriter.write({ circleId, memberId, points });
-  // Whoever was removed before this commit, on any instance, must not get the points.
-  await feed.catchUp();
   await announce.points(circleId, memberId, fresh);
 }
 

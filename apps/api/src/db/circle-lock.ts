@@ -1,6 +1,7 @@
 import { Refusal } from '@homeport/shared';
-import { asc, eq } from 'drizzle-orm';
+import { asc, eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from './database';
+import { prepared } from './prepared';
 import { circles, members } from './schema/circles';
 
 export type CircleRow = typeof circles.$inferSelect;
@@ -26,18 +27,22 @@ export interface LockedByMember extends LockedCircle {
   me: MemberRow;
 }
 
+const CIRCLE_ID = sql.placeholder('circleId');
+const lockedCircle = prepared('locked circle', (db) =>
+  db.select().from(circles).where(eq(circles.id, CIRCLE_ID)).for('update'),
+);
+const seatedMembers = prepared('seated members', (db) =>
+  db.select().from(members).where(eq(members.circleId, CIRCLE_ID)).orderBy(asc(members.joinedTs)),
+);
+
 export async function lockCircle(
   tx: Transaction,
   circleId: string,
   now: number,
 ): Promise<LockedCircle> {
-  const [circle] = await tx.select().from(circles).where(eq(circles.id, circleId)).for('update');
+  const [circle] = await lockedCircle(tx).execute({ circleId });
   if (!circle) throw new Refusal('not_a_member');
-  const seated = await tx
-    .select()
-    .from(members)
-    .where(eq(members.circleId, circleId))
-    .orderBy(asc(members.joinedTs));
+  const seated = await seatedMembers(tx).execute({ circleId });
   return { tx, circle, members: seated, now };
 }
 

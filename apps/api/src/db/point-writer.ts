@@ -1,12 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { Clock, SealedPoint, StoredPoint } from '@homeport/shared';
 import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { publishing } from './news';
 import { points, US_PER_MS } from './schema/points';
 
-/** Delivering one insert's points holds the event loop, and an SOS may be waiting for it. */
-const MAX_BATCHES_PER_INSERT = 250;
+const MAX_BATCHES_PER_INSERT = 500;
+const BATCHES_PER_TURN = 10;
 /** An insert costs as much as many points, so under load it waits for company. */
 const GATHER_MS = 10;
 
@@ -26,6 +26,8 @@ interface WriterParts {
   db: Database;
   clock: Clock;
   instanceId: string;
+  /** Brings the rosters up to date, so that no one removed before a commit gets its points. */
+  catchUp(): Promise<void>;
 }
 
 interface Waiting {
@@ -46,7 +48,8 @@ export function createPointWriter(parts: WriterParts): PointWriter {
       const batches = group.map(({ batch }) => batch);
       try {
         const times = await insertPoints(parts, batches);
-        for (const { batch, resolve } of group) resolve(takeFresh(batch, times));
+        await parts.catchUp();
+        await handBack(group, times);
       } catch (error) {
         for (const { reject } of group) reject(error);
       }
@@ -63,6 +66,14 @@ export function createPointWriter(parts: WriterParts): PointWriter {
         if (!isInserting) void insertWaiting();
       }),
   };
+}
+
+/** A few to each turn of the event loop. An SOS needs a dozen turns, so none may be long. */
+async function handBack(group: Waiting[], times: Map<string, number>): Promise<void> {
+  for (const [index, { batch, resolve }] of group.entries()) {
+    resolve(takeFresh(batch, times));
+    if ((index + 1) % BATCHES_PER_TURN === 0) await nextTurn();
+  }
 }
 
 /** Each time is taken once, because a point and its repeat may share an insert. */

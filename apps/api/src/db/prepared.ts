@@ -2,7 +2,7 @@ import type { Queryable } from './database';
 
 /**
  * Prepares a query once for the pool, and once for each connection that runs it in a transaction.
- * It is for the reads of a catch-up, which cost less to run than to build and plan.
+ * It is for the busiest queries, which cost less to run than to build and plan.
  */
 export function prepared<Query>(
   name: string,

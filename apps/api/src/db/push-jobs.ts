@@ -1,8 +1,9 @@
 import { SECOND_MS, type NewRecord, type PushPriority } from '@homeport/shared';
-import { and, asc, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { pushKindOf } from '../push/push-policy';
 import type { LockedCircle } from './circle-lock';
 import type { Database } from './database';
+import { prepared } from './prepared';
 import { devices } from './schema/devices';
 import { pushJobs } from './schema/push-jobs';
 
@@ -11,6 +12,18 @@ const BATCH_SIZE = 100;
 const CLAIM_MS = 20 * SECOND_MS;
 
 export type PushJob = typeof pushJobs.$inferSelect;
+
+const insertJobs = prepared('insert push jobs', (db) =>
+  db
+    .insert(pushJobs)
+    .select(
+      sql`select id, ${sql.placeholder('recordId')}, ${sql.placeholder('kind')},
+        ${sql.placeholder('priority')}, 0 as failures, ${sql.placeholder('now')} as due_ts
+      from ${devices} where id = any(${sql.placeholder('deviceIds')}) and push_token is not null`,
+    )
+    // An SOS has the same id in each of its sender's circles.
+    .onConflictDoNothing(),
+);
 
 /** If the record asks for a push, queues one for each member whose phone can take it. */
 export async function queuePushes(
@@ -22,18 +35,8 @@ export async function queuePushes(
   const deviceIds = members
     .filter(({ id }) => id !== exceptMemberId)
     .map(({ deviceId }) => deviceId);
-  const reachable = await tx
-    .select({ deviceId: devices.id })
-    .from(devices)
-    .where(and(inArray(devices.id, deviceIds), isNotNull(devices.pushToken)));
-  if (reachable.length === 0) return;
-
   const job = { recordId: record.id, kind: pushKindOf(record), priority: record.push };
-  await tx
-    .insert(pushJobs)
-    .values(reachable.map(({ deviceId }) => ({ ...job, deviceId, failures: 0, dueTs: now })))
-    // An SOS has the same id in each of its sender's circles.
-    .onConflictDoNothing();
+  await insertJobs(tx).execute({ ...job, deviceIds, now });
 }
 
 /** No two instances claim the same job, and none holds a lock while it sends. */
@@ -68,6 +71,6 @@ export async function postponePush(db: Database, job: PushJob, dueTs: number): P
     .where(theJob(job));
 }
 
-export async function deletePush(db: Database, job: PushJob): Promise<void> {
-  await db.delete(pushJobs).where(theJob(job));
+export async function deletePushes(db: Database, jobs: PushJob[]): Promise<void> {
+  if (jobs.length > 0) await db.delete(pushJobs).where(or(...jobs.map(theJob)));
 }

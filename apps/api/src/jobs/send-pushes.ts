@@ -1,5 +1,5 @@
 import { SECOND_MS, type PushPriority } from '@homeport/shared';
-import { claimDuePushes, deletePush, postponePush, type PushJob } from '../db/push-jobs';
+import { claimDuePushes, deletePushes, postponePush, type PushJob } from '../db/push-jobs';
 import type { Relay } from '../relay';
 import type { Job } from './run-jobs';
 
@@ -17,20 +17,24 @@ function sendPushes(priority: PushPriority, intervalMs: number): Job {
       while (!stopping.aborted) {
         const jobs = await claimDuePushes(relay.db, priority, relay.clock.now());
         if (jobs.length === 0) return;
-        await Promise.all(jobs.map((job) => attempt(relay, job)));
+        const isOver = await Promise.all(jobs.map((job) => attempt(relay, job)));
+        const over = jobs.filter((_, index) => isOver[index]);
+        await deletePushes(relay.db, over);
       }
     },
   };
 }
 
-async function attempt({ db, clock, log, pushSender }: Relay, job: PushJob): Promise<void> {
+/** True if the push was sent, or has had its last try. */
+async function attempt({ db, clock, log, pushSender }: Relay, job: PushJob): Promise<boolean> {
   const { deviceId, priority, kind, recordId, failures } = job;
   try {
     await pushSender?.send(deviceId, { priority, kind, ciphertextRef: recordId });
+    return true;
   } catch (error) {
     const delayMs = RETRY_DELAYS_MS[failures];
-    if (delayMs !== undefined) return postponePush(db, job, clock.now() + delayMs);
-    log.error({ error, kind }, 'gave up on a push');
+    if (delayMs === undefined) log.error({ error, kind }, 'gave up on a push');
+    else await postponePush(db, job, clock.now() + delayMs);
+    return delayMs === undefined;
   }
-  await deletePush(db, job);
 }

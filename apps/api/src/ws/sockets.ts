@@ -31,7 +31,7 @@ export function createSockets(): Sockets {
     },
 
     sendToAll(deviceIds, frame) {
-      const text = JSON.stringify(frame);
+      const text = Buffer.from(JSON.stringify(frame));
       for (const deviceId of deviceIds) {
         const socket = byDevice.get(deviceId);
         if (socket) sendText(socket, text);
@@ -49,7 +49,7 @@ export function sendFrame(socket: WebSocket, frame: RelayFrame): void {
 }
 
 /** A phone that stops reading is cut off. It catches up when it reconnects. */
-function sendText(socket: WebSocket, text: string): void {
+function sendText(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-  else socket.send(text);
+  else socket.send(text, { binary: false });
 }
