@@ -1,11 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { SOS_COUNTDOWN_MS } from '../safety/sos';
+import { circleKey } from '../store/stores';
 import { alertsOn, sendSos } from './alerts';
 import { say, textsOf } from './chatting';
 import { OFFICE, PARK, SCHOOL, syncAll } from './family';
 import { createWorld, near } from './harness';
 import { killAfterWrites } from './kill-mid-write';
+import { addPlace, placeTitles, settleAt } from './place-steps';
 
 const world = createWorld();
 
@@ -53,6 +55,29 @@ describe('an app that is killed between two writes', () => {
     }
 
     expect(textsOf(ada)).toEqual(WRITES.map(String));
+  });
+
+  it('still tells the circle of the arrival that it had just noted', async () => {
+    const [ada, ben] = await world.circleOf(2);
+    await addPlace([ada, ben], { ...SCHOOL, name: 'School' });
+    const presences = circleKey(ben.circle.id, 'presences');
+    await ben.moveTo(SCHOOL);
+    const { set } = ben.ports.storage;
+    const killed = new Promise((resolve) => {
+      ben.ports.storage.set = (key, value) => {
+        set(key, value);
+        if (key === presences) resolve(ben.kill());
+      };
+    });
+
+    void settleAt(ben, SCHOOL);
+    await killed;
+    ben.ports.storage.set = set;
+    await ben.launch();
+    await settleAt(ben, SCHOOL);
+
+    await syncAll(ben, ada);
+    expect(placeTitles(ada)).toEqual(['Ben arrived at School']);
   });
 
   it('still tells the circle of its pause', async () => {

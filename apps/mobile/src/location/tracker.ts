@@ -1,10 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Local } from '../core/create-core';
-import { canLocate, type Access } from './access';
-import { filterFix, type FilterState } from './fix-filter';
-import { nextMotion, type Motion } from './motion';
 import type { RawFix } from '../ports/locator';
-import type { Fix } from './fix-filter';
+import { canLocate, type Access } from './access';
+import { filterFix, type FilterState, type Fix } from './fix-filter';
+import { nextMotion, type Motion } from './motion';
 
 export interface TrackerState {
   filter: FilterState;
@@ -31,8 +30,10 @@ export function createTracker(parts: Local & { access: Access }): Tracker {
     if (!raw || circles.all().length === 0) return;
     const { filter, motion } = store.getState();
     const { state, fix } = filterFix(filter, raw, clock.now());
-    store.setState({ filter: state, motion: fix ? nextMotion(motion, fix) : motion });
-    if (fix) events.emit('fix', fix);
+    stores.atomically(() => {
+      store.setState({ filter: state, motion: fix ? nextMotion(motion, fix) : motion });
+      if (fix) events.emit('fix', fix);
+    });
   }
 
   ports.locator.onFix((raw) => {

@@ -69,7 +69,7 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
   function shareWhereDue(fix: Fix): void {
     for (const circle of circles.all()) {
       const isDue = isPointDue(fix.ts, lastSharedTs(circle), intervalMs(circle));
-      if (isDue && consent.mayShare(circle.id, fix.ts)) stores.atomically(() => share(circle, fix));
+      if (isDue && consent.mayShare(circle.id, fix.ts)) share(circle, fix);
     }
     plan();
   }
