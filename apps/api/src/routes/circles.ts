@@ -30,9 +30,12 @@ export function circleRoutes(api: Api, { db, clock, feed, slowLane }: Relay): vo
   api.get(
     '/v1/circles/:circleId/members/:memberId/points',
     { schema: { params: MemberParams, querystring: PointQuery } },
-    (request) =>
-      slowLane(request, () =>
-        readPointPage(db, callerOf(request, clock), request.params.memberId, request.query.afterUs),
-      ),
+    async (request, reply) => {
+      const { params, query } = request;
+      const json = await slowLane(request, () =>
+        readPointPage(db, callerOf(request, clock), params.memberId, query.afterUs),
+      );
+      return reply.type('application/json').send(json);
+    },
   );
 }
