@@ -9,15 +9,24 @@ import { createLog } from './log';
 import { createGatewaySender } from './push/gateway-sender';
 import { readSettings } from './settings';
 
-const verdict = readSettings(process.env);
-if ('problems' in verdict) {
-  console.error(['Homeport cannot start. Fix these settings:', ...verdict.problems].join('\n  '));
+function refuseToStart(problems: string[]): never {
+  console.error(['Homeport cannot start. Fix these settings:', ...problems].join('\n  '));
   process.exit(1);
 }
+
+const verdict = readSettings(process.env);
+if ('problems' in verdict) refuseToStart(verdict.problems);
 
 const { settings } = verdict;
 const log = createLog(settings.LOG_LEVEL);
 const setupDb = openDatabase(settings.DATABASE_URL, log);
+try {
+  await setupDb.$client.query('select 1');
+} catch (error) {
+  // A name with several addresses fails once for each.
+  const reason = error instanceof AggregateError ? error.errors[0] : error;
+  refuseToStart([`DATABASE_URL: cannot connect (${reason})`]);
+}
 await migrateDatabase(setupDb, fileURLToPath(new URL('migrations', import.meta.url)));
 
 const db = openDatabase(settings.DATABASE_URL, log, SERVING_LIMITS);
