@@ -44,7 +44,8 @@ closeWithGrace({ logger: false }, async ({ err: error }) => {
   await db.$client.end();
 });
 
-const address = await api.listen({ host: settings.HOST, port: settings.PORT });
+// After a restart every phone connects at once, which overflows the usual backlog of 511.
+const address = await api.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
 log.info({ address }, 'listening');
 
 // Stopping does not wait for this. A load that is cut short rolls back, and runs at the next start.
