@@ -14,10 +14,11 @@ const WALK = [
   ['Ben', 'Find', 'Back', 'Help near them', 'Back', 'Today', 'Close', 'Driving report', 'Back'],
   ['Mark phone lost', 'Cancel', 'Back', 'View', 'Back'],
   ['Pick me up', 'Ask for a pickup', 'Cancel', 'Keep it', 'Back', 'SOS', 'Back'],
-  ['Chat', 'Add a photo', 'Not now', 'Places', 'Add home', 'Back', 'Safety'],
+  ['Chat', 'Hello', 'Close', 'Add a photo', 'Not now', 'Places', 'Add home', 'Back', 'Safety'],
   ['Settings', 'Ada', 'Back', 'Pause sharing', 'Close', 'Sharing status', 'Back'],
   ['Members', 'Back', 'Subscription', 'Back', 'Color and map', 'Back', 'Appearance', 'Back'],
   ['Transfer to new phone', 'Show code', 'Cancel', 'Privacy', 'Back'],
+  ['Members', 'Leave circle', 'Leave', 'Restore from old phone', 'Back', 'Get started'],
 ].flat();
 
 function isControl({ type, props }) {
