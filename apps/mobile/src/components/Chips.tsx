@@ -10,14 +10,14 @@ interface ChipsProps<Value> {
   options: { value: Value; label: string }[];
   chosen: Value[];
   onPress(value: Value): void;
-  /** How many share a line. By default, all of them. */
+  /** How many share a line. By default, as many as fit. */
   columns?: number;
   role?: 'radio' | 'checkbox';
 }
 
 /** A few short choices side by side. */
 export function Chips<Value>(props: ChipsProps<Value>): ReactNode {
-  const { label, options, chosen, onPress, columns = options.length, role = 'radio' } = props;
+  const { label, options, chosen, onPress, columns, role = 'radio' } = props;
   const palette = usePalette();
   const filled = { backgroundColor: palette.action, borderColor: palette.action };
 
@@ -26,7 +26,10 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactNode {
       {options.map((option) => {
         const isChosen = chosen.includes(option.value);
         return (
-          <View key={String(option.value)} style={[styles.cell, { width: `${99.9 / columns}%` }]}>
+          <View
+            key={String(option.value)}
+            style={[styles.cell, columns ? { width: `${99.9 / columns}%` } : styles.fitted]}
+          >
             <Pressable
               role={role}
               aria-checked={isChosen}
@@ -58,6 +61,7 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   cell: { padding: 2 },
+  fitted: { flexGrow: 1, minWidth: MIN_HEIGHT.button },
   chip: {
     flexGrow: 1,
     minHeight: MIN_HEIGHT.touch,

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { Product } from '../../ports/billing';
 import { usePalette } from '../../theme/palette-context';
-import { RADIUS, SPACE } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../../theme/tokens';
 import { describePrice, PLANS } from './plans';
 
 interface PlanPickerProps {
@@ -35,7 +35,7 @@ export function PlanPicker({ products, value, onChange }: PlanPickerProps): Reac
             ]}
           >
             <View style={styles.head}>
-              <Text variant="detail" tone="secondary">
+              <Text variant="detail" tone="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}>
                 {PLANS[product.id].title}
               </Text>
               <Icon
@@ -44,7 +44,9 @@ export function PlanPicker({ products, value, onChange }: PlanPickerProps): Reac
                 tone={isChosen ? 'action' : 'secondary'}
               />
             </View>
-            <Text variant="strong">{describePrice(product)}</Text>
+            <Text variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}>
+              {describePrice(product)}
+            </Text>
           </Pressable>
         );
       })}

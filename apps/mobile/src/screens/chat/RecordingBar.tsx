@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useApp } from '../../hooks/use-app';
 import { usePalette } from '../../theme/palette-context';
-import { MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
+import { MAX_TEXT_SCALE, MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
 import type { Grip } from './use-composer';
 import { Waveform } from './Waveform';
 
@@ -34,11 +34,21 @@ export function RecordingBar({ grip }: { grip: Grip }): ReactNode {
   return (
     <View style={[styles.bar, { backgroundColor, borderColor: palette.outline }]}>
       {isRecording && <View style={[styles.dot, { backgroundColor: palette.alarm }]} />}
-      <Text role="timer" variant="detailStrong" style={styles.time}>
+      <Text
+        role="timer"
+        variant="detailStrong"
+        style={styles.time}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
+      >
         {formatLength(durationMs)} / {formatLength(MAX_VOICE_MS)}
       </Text>
       {hint ? (
-        <Text variant="detail" tone={isDeleting ? 'alarm' : 'secondary'} style={styles.hint}>
+        <Text
+          variant="detail"
+          tone={isDeleting ? 'alarm' : 'secondary'}
+          style={styles.hint}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.bar}
+        >
           {hint}
         </Text>
       ) : (

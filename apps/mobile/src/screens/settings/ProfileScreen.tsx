@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { ColorPicker } from '../../components/ColorPicker';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { ErrorText } from '../../components/ErrorText';
 import { Field } from '../../components/Field';
 import { Inset } from '../../components/Inset';
 import { Screen } from '../../components/Screen';
@@ -34,7 +35,12 @@ export function ProfileScreen({ onBack }: { onBack(): void }): ReactNode {
       title="Your profile"
       status="Seen by your circles"
       onBack={onBack}
-      footer={<Button label="Save" onPress={save} />}
+      footer={
+        <>
+          <ErrorText message={Object.values(shownErrors).find(Boolean)} />
+          <Button label="Save" onPress={save} />
+        </>
+      }
     >
       <Inset>
         <Field
