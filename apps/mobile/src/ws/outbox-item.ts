@@ -4,11 +4,13 @@ import type {
   PushPriority,
   RecordType,
   RefusalBody,
+  SealedPoint,
   Subject,
 } from '@homeport/shared';
 import type { CircleList } from '../circles/circle-list';
 import type { Envelopes } from '../circles/envelopes';
 import type { Base } from '../core/base';
+import { inSlices } from '../core/in-slices';
 import type { QueuedPoint } from './point-queue';
 
 interface Item {
@@ -69,17 +71,18 @@ export function laneOf(item: OutboxItem): Lane {
   }
 }
 
-export function sealItem(
+export async function sealItem(
   { clock, circles, envelopes }: Base & { circles: CircleList; envelopes: Envelopes },
   item: OutboxItem,
-): Act {
+): Promise<Act> {
   if (item.kind === 'pause') return { type: 'pause.set', pausedUntil: item.pausedUntil };
   const { id, circleId } = item;
   const circle = circles.get(circleId);
 
   if (item.kind === 'points') {
-    const points = item.points.map((point) =>
-      envelopes.seal(circle, 'point', point.id, point.body),
+    const points: SealedPoint[] = [];
+    await inSlices(clock, item.points, (point) =>
+      points.push(envelopes.seal(circles.get(circleId), 'point', point.id, point.body)),
     );
     return { type: 'location.put', circleId, points };
   }

@@ -95,11 +95,11 @@ export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }
   async function sendUnderCurrentKey(item: OutboxItem): Promise<void> {
     if (item.kind === 'record') await preparations.get(item.type)?.(item);
     try {
-      await link.send(sealItem(parts, item));
+      await link.send(await sealItem(parts, item));
     } catch (error) {
       if (!item.circleId || !isRefusal(error, 'old_key', 'not_a_member')) throw error;
       await snapshots.refresh(item.circleId);
-      await link.send(sealItem(parts, item));
+      await link.send(await sealItem(parts, item));
     }
   }
 

@@ -1,5 +1,6 @@
 import { keyVersionOf } from '@homeport/crypto';
-import { PointPage, type StoredPoint } from '@homeport/shared';
+import { PointPage, StoredPoint } from '@homeport/shared';
+import { z } from 'zod';
 import { membersOf } from '../circles/circle';
 import type { Local } from '../core/create-core';
 import { inSlices } from '../core/in-slices';
@@ -7,6 +8,9 @@ import type { Snapshots } from './snapshots';
 
 /** Few enough to open and store between two frames. */
 const POINTS_PER_RUN = 5;
+
+/** Checking a whole page at once would hold the thread too long. */
+const UncheckedPage = PointPage.extend({ points: z.array(z.unknown()) });
 
 /** Fetches the points that the phone has missed. */
 export interface PointLog {
@@ -29,12 +33,15 @@ export function createPointLog(parts: Local & { snapshots: Snapshots }): PointLo
   async function readPage(circleId: string, memberId: string): Promise<PointPage> {
     const url = `/v1/circles/${circleId}/members/${memberId}/points`;
     const afterUs = pointInbox.cursorUs(circleId, memberId);
-    const page = PointPage.parse(await api.get(url, { afterUs }));
-    if (page.points.some((point) => needsNewKey(circleId, point))) {
+    const page = UncheckedPage.parse(await api.get(url, { afterUs }));
+    const points: StoredPoint[] = [];
+    await inSlices(clock, page.points, (point) => points.push(StoredPoint.parse(point)));
+
+    if (points.some((point) => needsNewKey(circleId, point))) {
       await snapshots.refresh(circleId);
     }
-    await inSlices(clock, runsOf(page.points), (run) => pointInbox.takeNext(circleId, run));
-    return page;
+    await inSlices(clock, runsOf(points), (run) => pointInbox.takeNext(circleId, run));
+    return { ...page, points };
   }
 
   return {

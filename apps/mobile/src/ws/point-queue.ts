@@ -1,8 +1,6 @@
+import { MAX_POINTS_PER_BATCH } from '@homeport/shared';
 import type { NumberedPoint } from '../location/point';
 import { circleKey, type Stores } from '../store/stores';
-
-/** Fewer than the server allows, because a batch is sealed with no break. */
-const POINTS_PER_BATCH = 30;
 
 export interface QueuedPoint {
   id: string;
@@ -29,7 +27,7 @@ export function createPointQueue(stores: Stores): PointQueue {
 
     takeBatch(circleId, keep) {
       const { first, next } = rangeOf(circleId).getState();
-      const length = Math.min(next - first, POINTS_PER_BATCH);
+      const length = Math.min(next - first, MAX_POINTS_PER_BATCH);
       if (length === 0) return;
 
       const keys = Array.from({ length }, (_, offset) => keyOf(circleId, first + offset));
