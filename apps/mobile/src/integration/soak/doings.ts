@@ -48,7 +48,7 @@ function react({ app, circle }, { messages, reactions }) {
 }
 
 /** The countdown ends by itself, in the next round. */
-export function callForHelp(phone) {
+function callForHelp(phone) {
   phone.isPaused = false;
   phone.app.safety.sos.startCountdown();
   return ['alerts', phone.app.safety.sos.store.getState().countdown?.id];
