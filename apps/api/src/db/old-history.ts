@@ -7,7 +7,7 @@ import { points, US_PER_MS } from './schema/points';
 import { records } from './schema/records';
 import { subscriptions } from './schema/subscriptions';
 
-const ROWS_PER_BATCH = 1000;
+const ROWS_PER_BATCH = 200;
 const IS_HISTORY = inArray(records.type, HISTORY_TYPES);
 
 /** A member with points, or a circle with trips or place events. */
