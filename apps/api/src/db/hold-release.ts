@@ -1,39 +1,51 @@
 import { sharingStateOf, type NewRecord, type Subject } from '@homeport/shared';
-import { and, asc, eq, lte } from 'drizzle-orm';
+import { and, asc, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { lockCircle, type LockedCircle } from './circle-lock';
-import type { Database } from './database';
+import type { Database, Transaction } from './database';
 import { theHold, type HoldRow } from './holds';
 import { publish } from './news';
 import { queuePushes } from './push-jobs';
-import { appendRecord } from './record-log';
+import { appendRecord, readPlaceIds } from './record-log';
 import { readRoster } from './rosters';
 import { circles } from './schema/circles';
 import { holds } from './schema/holds';
 import { findLimits } from './subscriptions';
 
-/** Settles the hold that is most overdue. False if none is. No two instances settle the same. */
+/** Settles one hold that is due. False if none is. No two instances settle the same. */
 export function settleDueHold(db: Database, now: number): Promise<boolean> {
   return db.transaction(async (tx) => {
-    // The claim is on the circle's row, which every other change to a hold also locks first.
-    const [due] = await tx
-      .select({ circleId: holds.circleId, id: holds.id })
-      .from(holds)
-      .innerJoin(circles, eq(circles.id, holds.circleId))
-      .where(lte(holds.dueTs, now))
-      .orderBy(asc(holds.dueTs))
-      .limit(1)
-      .for('update', { of: circles, skipLocked: true });
+    const isDue = lte(holds.dueTs, now);
+    // Every family's arrive-by falls on the same few minutes, and no crash may wait behind them.
+    const due =
+      (await claimMostOverdue(tx, and(isDue, isNull(holds.awaitedMemberId)))) ??
+      (await claimMostOverdue(tx, isDue));
     if (!due) return false;
 
     const { circleId, id } = due;
     const locked = await lockCircle(tx, circleId, now);
     const [hold] = await tx
       .delete(holds)
-      .where(and(theHold(circleId, id), lte(holds.dueTs, now)))
+      .where(and(theHold(circleId, id), isDue))
       .returning();
     if (hold && (await shouldRelease(locked, hold))) await release(locked, hold);
     return true;
   });
+}
+
+/** The claim is on the circle's row, which every other change to a hold also locks first. */
+async function claimMostOverdue(
+  tx: Transaction,
+  where: SQL | undefined,
+): Promise<Pick<HoldRow, 'circleId' | 'id'> | undefined> {
+  const [due] = await tx
+    .select({ circleId: holds.circleId, id: holds.id })
+    .from(holds)
+    .innerJoin(circles, eq(circles.id, holds.circleId))
+    .where(where)
+    .orderBy(asc(holds.dueTs))
+    .limit(1)
+    .for('update', { of: circles, skipLocked: true });
+  return due;
 }
 
 async function release(locked: LockedCircle, hold: HoldRow): Promise<void> {
@@ -55,5 +67,7 @@ async function shouldRelease({ tx, circle, now }: LockedCircle, hold: HoldRow): 
   const roster = await readRoster(tx, circle.id);
   const awaited = roster.find((seat) => seat.id === hold.awaitedMemberId);
   if (!awaited || sharingStateOf(awaited, now) === 'paused') return false;
+  // A phone that was offline may have sent the hold after its place was deleted.
+  if (!(await readPlaceIds(tx, circle.id)).includes(hold.placeId)) return false;
   return (await findLimits(tx, circle.id, now)).arriveBy;
 }

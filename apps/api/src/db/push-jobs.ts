@@ -1,5 +1,5 @@
 import { SECOND_MS, type NewRecord, type PushPriority } from '@homeport/shared';
-import { and, asc, eq, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { pushKindOf } from '../push/push-policy';
 import type { LockedCircle } from './circle-lock';
 import type { Database } from './database';
@@ -39,7 +39,7 @@ export async function queuePushes(
   await insertJobs(tx).execute({ ...job, deviceIds, now });
 }
 
-/** No two instances claim the same job, and none holds a lock while it sends. */
+/** Alerts come first. No two instances claim the same job, and none holds a lock while it sends. */
 export function claimDuePushes(
   db: Database,
   priority: PushPriority,
@@ -50,7 +50,7 @@ export function claimDuePushes(
     .select({ deviceId, recordId })
     .from(pushJobs)
     .where(and(eq(pushJobs.priority, priority), lte(dueTs, now)))
-    .orderBy(asc(dueTs))
+    .orderBy(desc(eq(pushJobs.kind, 'alert')), asc(dueTs))
     .limit(BATCH_SIZE)
     .for('update', { skipLocked: true });
   return db

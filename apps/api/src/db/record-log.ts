@@ -8,16 +8,25 @@ import {
 } from '@homeport/shared';
 import { and, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import type { LockedCircle } from './circle-lock';
+import type { Transaction } from './database';
 import { queuePushes } from './push-jobs';
 import { circles } from './schema/circles';
 import { records } from './schema/records';
 
-export function standingRecords(circleId: string, ...types: RecordType[]): SQL | undefined {
+function standingRecords(circleId: string, ...types: RecordType[]): SQL | undefined {
   return and(
     eq(records.circleId, circleId),
     inArray(records.type, types),
     sql`${records.isStanding}`,
   );
+}
+
+export async function readPlaceIds(tx: Transaction, circleId: string): Promise<(string | null)[]> {
+  const places = await tx
+    .select({ id: records.subjectId })
+    .from(records)
+    .where(standingRecords(circleId, 'place'));
+  return places.map(({ id }) => id);
 }
 
 export async function hasRecord({ tx, circle }: LockedCircle, id: string): Promise<boolean> {

@@ -69,7 +69,7 @@ const recordPage = prepared('record page', (db) =>
     .limit(RECORDS_PER_PAGE),
 );
 
-/** The circle's current state, and its history from the day that the caller joined. */
+/** The circle's current state, and its history from the moment that the caller joined. */
 export async function readRecordPage(
   db: Database,
   { deviceId, circleId, now }: Caller,

@@ -3,14 +3,15 @@ import type { LockedByMember } from './circle-lock';
 import { deleteHoldsOfPlace } from './holds';
 import { requireCurrentKey, requireKnownKey } from './key-version';
 import { publish } from './news';
-import { appendRecord, hasRecord, standingRecords } from './record-log';
-import { records } from './schema/records';
+import { appendRecord, hasRecord, readPlaceIds } from './record-log';
 import { findLimits } from './subscriptions';
 
 /** Stores a record from a member's outbox, if the rules of its type allow. */
 export async function putRecord(locked: LockedByMember, record: NewRecord): Promise<void> {
   if (await hasRecord(locked, record.id)) return;
-  if (record.type === 'rotation') throw new Refusal('bad_request', 'A rotation has its own route.');
+  if (record.type === 'rotation' || record.type === 'lost') {
+    throw new Refusal('bad_request', `A ${record.type} record has its own route.`);
+  }
 
   const requireKey = record.type === 'alert' ? requireKnownKey : requireCurrentKey;
   requireKey(record.envelope, locked.circle.keyVersion);
@@ -32,11 +33,8 @@ async function requireRoomForPlace(
   { tx, circle, now }: LockedByMember,
   placeId: string,
 ): Promise<void> {
-  const places = await tx
-    .select({ id: records.subjectId })
-    .from(records)
-    .where(standingRecords(circle.id, 'place'));
-  if (places.some(({ id }) => id === placeId)) return;
+  const placeIds = await readPlaceIds(tx, circle.id);
+  if (placeIds.includes(placeId)) return;
   const limits = await findLimits(tx, circle.id, now);
-  if (places.length >= limits.places) throw new Refusal('too_many_places');
+  if (placeIds.length >= limits.places) throw new Refusal('too_many_places');
 }

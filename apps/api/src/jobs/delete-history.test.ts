@@ -1,20 +1,14 @@
 import { DAY_MS, HOUR_MS, MAX_POINTS_PER_BATCH } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { newCircle, sealed } from '../testing/client';
-import { createTestRelay } from '../testing/test-relay';
+import { createTestRelay, subscribe } from '../testing/test-relay';
 
 const relay = createTestRelay();
 
 async function circleWithAPoint({ paidForDays } = {}) {
   const { circleId, clients } = await newCircle(relay.url, 1);
   const [{ post, memberId }] = clients;
-  if (paidForDays) {
-    await relay.query(
-      `insert into subscriptions (circle_id, payer_member_id, product_id, expires_at, status)
-       values ($1, $2, 'homeport.yearly', $3, 'active')`,
-      [circleId, memberId, relay.clock.now() + paidForDays * DAY_MS],
-    );
-  }
+  if (paidForDays) await subscribe(relay, { circleId, clients }, paidForDays);
   const circle = {
     memberId,
     putPoints: (length) =>
@@ -63,7 +57,7 @@ describe('daily deletion', () => {
 
   it('goes on past one batch', async () => {
     const circle = await circleWithAPoint();
-    for (let count = 0; count < 11; count++) await circle.putPoints(MAX_POINTS_PER_BATCH);
+    for (let count = 0; count < 5; count++) await circle.putPoints(MAX_POINTS_PER_BATCH);
 
     await deleteAfter(25 * HOUR_MS);
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, END_OF_TIME, MINUTE_MS } from '@homeport/shared';
+import { DAY_MS, END_OF_TIME, MAX_HOLDS_PER_MEMBER, MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { subscriptions } from '../db/schema/subscriptions';
-import { newCircle, sealed } from '../testing/client';
-import { createTestRelay } from '../testing/test-relay';
+import { newCircle, placeAct, sealed } from '../testing/client';
+import { createTestRelay, subscribe } from '../testing/test-relay';
 
 const relay = createTestRelay();
 
@@ -12,9 +11,10 @@ async function circleWithAnAlert() {
   const { circleId, clients } = await newCircle(relay.url, 2);
   const alert = sealed();
   const act = (client, body) => client.post('/v1/acts', { circleId, delayMs: MINUTE_MS, ...body });
-  const rows = (sql) => relay.query(`${sql} circle_id = $1`, [circleId]);
+  const rows = (sql) => relay.query(sql, [circleId]);
   return {
     circleId,
+    clients,
     alert,
     ada: clients[0],
     ben: clients[1],
@@ -24,9 +24,9 @@ async function circleWithAnAlert() {
 
     async alertsAfter(ms) {
       relay.clock.jump(ms);
-      const due = `select id from holds where due_ts <= ${relay.clock.now()} and`;
+      const due = `select id from holds where circle_id = $1 and due_ts <= ${relay.clock.now()}`;
       await expect.poll(() => rows(due)).toEqual([]);
-      return rows("select * from records where type = 'alert' and");
+      return rows("select * from records where circle_id = $1 and type = 'alert' order by ts");
     },
   };
 }
@@ -84,18 +84,25 @@ describe('a held alert', () => {
 });
 
 describe('a held arrive-by alert', () => {
-  const arrivalOf = ({ memberId }) => ({ arrival: { placeId: randomUUID(), memberId } });
+  const placeId = randomUUID();
+  const arrivalOf = ({ memberId }) => ({ arrival: { placeId, memberId } });
 
-  async function awaitingBen() {
+  async function awaitingBen({ paidForDays, delayMs = MINUTE_MS } = {}) {
     const circle = await circleWithAnAlert();
-    await relay.parts.db.insert(subscriptions).values({
-      circleId: circle.circleId,
-      payerMemberId: circle.ada.memberId,
-      productId: 'homeport.monthly',
-      expiresAt: relay.clock.now() + 60 * DAY_MS,
-      status: 'active',
-    });
-    await circle.hold(circle.ada, arrivalOf(circle.ben));
+    await subscribe(relay, circle, paidForDays);
+    await circle.act(circle.ada, placeAct(circle.circleId, placeId));
+    await circle.hold(circle.ada, { ...arrivalOf(circle.ben), delayMs });
+    return circle;
+  }
+
+  async function awaitingBenTooOften() {
+    const circle = await awaitingBen({ delayMs: 9 * DAY_MS });
+    await relay.query(
+      `insert into holds (circle_id, id, sender_id, due_ts, envelope)
+       select circle_id, gen_random_uuid(), sender_id, due_ts, envelope
+       from holds, generate_series(2, $2::int) where circle_id = $1`,
+      [circle.circleId, MAX_HOLDS_PER_MEMBER / 2],
+    );
     return circle;
   }
 
@@ -125,5 +132,51 @@ describe('a held arrive-by alert', () => {
     await act(ben, { type: 'pause.set', pausedUntil: END_OF_TIME });
 
     expect(await alertsAfter(MINUTE_MS)).toEqual([]);
+  });
+
+  it('is dropped when its place is edited', async () => {
+    const { circleId, ben, act, alertsAfter } = await awaitingBen();
+
+    await act(ben, placeAct(circleId, placeId));
+
+    expect(await alertsAfter(MINUTE_MS)).toEqual([]);
+  });
+
+  it('is dropped if it comes after its place was deleted', async () => {
+    const { circleId, ada, ben, act, hold, alertsAfter } = await awaitingBen();
+    await act(ben, placeAct(circleId, placeId, 'close'));
+
+    await hold(ada, arrivalOf(ben));
+
+    expect(await alertsAfter(MINUTE_MS)).toEqual([]);
+  });
+
+  it('is dropped once the subscription has ended', async () => {
+    const { alertsAfter } = await awaitingBen({ paidForDays: 1, delayMs: 2 * DAY_MS });
+
+    expect(await alertsAfter(2 * DAY_MS)).toEqual([]);
+  });
+
+  it('lets a crash alert that came due later go first', async () => {
+    const { ben, alert, hold, alertsAfter } = await awaitingBen();
+    const crash = sealed();
+
+    await hold(ben, { alert: crash, delayMs: 2 * MINUTE_MS });
+
+    expect(await alertsAfter(2 * MINUTE_MS)).toMatchObject([{ id: crash.id }, { id: alert.id }]);
+  });
+
+  it("is refused past half of its sender's room", async () => {
+    const { ada, ben, hold } = await awaitingBenTooOften();
+
+    const answer = await hold(ada, { ...arrivalOf(ben), alert: sealed() });
+
+    expect(answer).toMatchObject({ code: 'too_many_holds' });
+  });
+
+  it('leaves room for a crash alert', async () => {
+    const { ada, hold } = await awaitingBenTooOften();
+
+    expect(await hold(ada, { alert: sealed() })).toEqual({ status: 204 });
   });
 });

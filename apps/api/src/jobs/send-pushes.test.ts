@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@homeport/shared';
-import { describe, expect, it } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '@homeport/shared';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createRelay } from '../create-relay';
+import { claimDuePushes } from '../db/push-jobs';
 import { newCircle, newClient, sealed } from '../testing/client';
 import { createTestRelay } from '../testing/test-relay';
 
@@ -81,6 +82,27 @@ describe('a record that asks for a push', () => {
     await runQueueDry();
 
     expect(attemptsFor(ben)).toEqual([]);
+  });
+});
+
+describe('a backlog of place alerts', () => {
+  it('lets a later SOS into the next batch', async () => {
+    const { deviceId } = (await newClient(relay.url)).keys;
+    // By the server's clock they are not due, so it leaves them to the test.
+    const tomorrow = relay.clock.now() + DAY_MS;
+    const queue = (count, kind, dueTs) =>
+      relay.query(
+        `insert into push_jobs (device_id, record_id, kind, priority, failures, due_ts)
+         select $1, gen_random_uuid(), $2, 'high', 0, $3 from generate_series(1, $4::int)`,
+        [deviceId, kind, dueTs, count],
+      );
+    onTestFinished(() => relay.query('delete from push_jobs'));
+    await queue(500, 'place', tomorrow - 1);
+    await queue(1, 'alert', tomorrow);
+
+    const batch = await claimDuePushes(relay.parts.db, 'high', tomorrow);
+
+    expect(batch).toContainEqual(expect.objectContaining({ deviceId, kind: 'alert' }));
   });
 });
 

@@ -19,6 +19,10 @@ export function recordAct(circleId, type, record = sealed()) {
   return { type: 'record.put', circleId, record: { ...record, type } };
 }
 
+export function placeAct(circleId, id = randomUUID(), effect = 'set') {
+  return recordAct(circleId, 'place', { ...sealed(), subject: { id, effect } });
+}
+
 export async function call(url, { body, token } = {}) {
   const response = await fetch(url, {
     method: body === undefined ? 'GET' : 'POST',

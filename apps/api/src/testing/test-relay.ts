@@ -1,5 +1,7 @@
+import { DAY_MS } from '@homeport/shared';
 import { afterAll, beforeAll } from 'vitest';
 import { startInstance, startThrowawayRelay } from '../../dev/throwaway-relay';
+import { subscriptions } from '../db/schema/subscriptions';
 import { openDatabaseLine } from './database-line';
 
 /** The real server, on a throwaway database, for the length of one test file. */
@@ -22,4 +24,15 @@ export function createSecondInstance(first) {
     second.line?.close();
   });
   return second;
+}
+
+/** Makes a circle paid, with no store involved. */
+export async function subscribe({ parts, clock }, { circleId, clients }, days = 60) {
+  await parts.db.insert(subscriptions).values({
+    circleId,
+    payerMemberId: clients[0].memberId,
+    productId: 'homeport.yearly',
+    expiresAt: clock.now() + days * DAY_MS,
+    status: 'active',
+  });
 }
