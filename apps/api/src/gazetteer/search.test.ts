@@ -81,6 +81,10 @@ describe('the towns of the world', () => {
   it.each(['', "'; & | ! :* \\ (", '\u0000', '😀'])('finds nothing for %j', async (typed) => {
     expect(await gazetteer.search(typed)).toEqual([]);
   });
+
+  it('finds nothing for signs that spell out as an endless word', async () => {
+    expect(await gazetteer.search('㌖'.repeat(200))).toEqual([]);
+  });
 });
 
 describe('the data folder', () => {

@@ -5,6 +5,8 @@ import { isNumber, plainWords, spellingsOf, standardWord, standardWords } from '
 // that someone types can act as syntax in a tsvector or a tsquery.
 
 const MAX_WORDS = 12;
+/** PostgreSQL refuses a term of over 2,046 bytes, and one typed sign may spell out as six. */
+const MAX_LETTERS = 600;
 
 const whereTerm = (word: string): string => `@${word}`;
 const otherNameTerm = (words: string[]): string => `=${words.join('_')}`;
@@ -31,7 +33,7 @@ export interface Phrase {
 
 export function phraseOf(text: string): Phrase | undefined {
   const typed = plainWords(text).slice(0, MAX_WORDS);
-  if (typed.length === 0) return undefined;
+  if (typed.length === 0 || typed.join('').length > MAX_LETTERS) return undefined;
 
   // A number need not match, so that a missing house still finds its street.
   const needed = typed.every(isNumber) ? typed : typed.filter((word) => !isNumber(word));

@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cellOf, HELP_CELL_DEG, moveBy } from '@homeport/shared';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { startThrowawayRelay } from '../../../dev/throwaway-relay';
+import { afterAll, beforeEach } from 'vitest';
+import { createTestRelay } from '../../testing/test-relay';
 import { importFile } from '../import/import-file';
 import { createExtract } from './extract';
 
@@ -26,9 +26,12 @@ export function createTestGazetteer(options = {}) {
   const root = mkdtempSync(join(tmpdir(), 'homeport-gazetteer-'));
 
   const gazetteer = {
-    relay: undefined,
-    db: undefined,
-    folder: undefined,
+    relay: createTestRelay(options),
+    folder: root,
+
+    get db() {
+      return gazetteer.relay.parts.db;
+    },
 
     write(name, content) {
       writeFileSync(join(gazetteer.folder, name), content);
@@ -52,12 +55,6 @@ export function createTestGazetteer(options = {}) {
     best: async (text, at) => (await gazetteer.search(text, at))[0],
   };
 
-  beforeAll(async () => {
-    gazetteer.relay = await startThrowawayRelay(options);
-    gazetteer.db = gazetteer.relay.parts.db;
-    gazetteer.folder = root;
-  });
-
   beforeEach(async () => {
     gazetteer.folder = mkdtempSync(join(root, 'test-'));
     const { query } = gazetteer.relay;
@@ -66,6 +63,5 @@ export function createTestGazetteer(options = {}) {
   });
 
   afterAll(() => rmSync(root, { recursive: true }));
-  afterAll(() => gazetteer.relay?.dispose());
   return gazetteer;
 }
