@@ -9,5 +9,7 @@ export function createLog(level: string, destination: DestinationStream = proces
 /** A failed query's message quotes its parameters, so only its cause may be logged. */
 function describeError(error: unknown): string | undefined {
   if (error instanceof DrizzleQueryError) return describeError(error.cause);
-  return error instanceof Error ? error.stack : typeof error;
+  if (!(error instanceof Error)) return typeof error;
+  // `fetch` says only that it failed, and leaves the reason to its cause.
+  return error.cause ? `${error.stack}\nCaused by ${describeError(error.cause)}` : error.stack;
 }
