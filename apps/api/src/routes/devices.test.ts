@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { call, newClient, newKeys, registrationFor } from '../testing/client';
 import { createTestRelay } from '../testing/test-relay';
@@ -9,6 +10,13 @@ describe('registration', () => {
   it('spends its challenge', async () => {
     const registration = await registrationFor(relay.url, newKeys());
     await register(registration);
+
+    expect(await register(registration)).toMatchObject({ status: 401 });
+  });
+
+  it('refuses a challenge after 5 minutes', async () => {
+    const registration = await registrationFor(relay.url, newKeys());
+    relay.clock.jump(5 * MINUTE_MS);
 
     expect(await register(registration)).toMatchObject({ status: 401 });
   });
@@ -46,8 +54,12 @@ describe('registration', () => {
   });
 });
 
-describe('the health route', () => {
-  it('answers with no token', async () => {
+describe('with default settings, a caller with no token', () => {
+  it("can check the server's health", async () => {
     expect((await fetch(`${relay.url}/health`)).status).toBe(200);
+  });
+
+  it('finds no metrics', async () => {
+    expect((await fetch(`${relay.url}/metrics`)).status).toBe(404);
   });
 });

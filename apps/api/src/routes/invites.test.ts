@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@homeport/shared';
+import { DAY_MS, HOUR_MS, MAX_OPEN_INVITES } from '@homeport/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { newCircle, newClient, newInvite, sealed } from '../testing/client';
 import { createTestRelay } from '../testing/test-relay';
@@ -69,5 +69,28 @@ describe('an invite', () => {
     const replies = await Promise.all(Array.from({ length: 9 }, unknownId).map(join));
 
     expect(outcomes(replies)).toEqual([...Array(8).fill('invite_expired'), 'rate_limited']);
+  });
+});
+
+describe('another invite', () => {
+  async function circleWithInvites(count) {
+    const { path, clients } = await newCircle(relay.url, 1);
+    const invite = () =>
+      clients[0].post(`${path}/invites`, { lookupId: unknownId(), sealed: '', keyVersion: 1 });
+    for (let made = 0; made < count; made++) await invite();
+    return { invite };
+  }
+
+  it('is refused while too many are open', async () => {
+    const { invite } = await circleWithInvites(MAX_OPEN_INVITES);
+
+    expect(await invite()).toMatchObject({ code: 'too_many_invites' });
+  });
+
+  it('waits for a new key once the last has expired', async () => {
+    const { invite } = await circleWithInvites(1);
+    relay.clock.jump(DAY_MS);
+
+    expect(await invite()).toMatchObject({ code: 'rotation_due' });
   });
 });
