@@ -5,7 +5,7 @@ interface TcpSocket {
   destroyed: boolean;
   write(bytes: Uint8Array, encoding: undefined, done: () => void): unknown;
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
-  on(event: 'close' | 'error', listener: () => void): unknown;
+  on(event: 'close' | 'end' | 'error', listener: () => void): unknown;
   destroy(): unknown;
 }
 
@@ -14,6 +14,8 @@ export function pipeOver(socket: TcpSocket): Pipe {
     socket.on('close', () => resolve());
     socket.on('error', () => resolve());
   });
+  // Android forgets an ended socket before it reports the close, and a write then crashes the app.
+  socket.on('end', () => socket.destroy());
 
   return {
     async write(bytes) {
