@@ -23,7 +23,7 @@ export interface Locator {
   setMode(mode: TrackingMode): Promise<void>;
   /** One new fix, or nothing if none comes in time. */
   currentFix(): Promise<RawFix | undefined>;
-  /** Crossing the edge of one of these wakes the app with a fix. */
+  /** Crossing the edge of one of these wakes the app with a fix. It takes the `always` grant. */
   watchRegions(regions: Region[]): Promise<void>;
   onFix(listener: (fix: RawFix) => Promise<void>): void;
   /** A heartbeat, the network's return, or a change to the location settings. */

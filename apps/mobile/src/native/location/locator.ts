@@ -7,7 +7,7 @@ import type { Launching } from '../launching';
 import { stayAwake } from '../stay-awake';
 import { currentFix } from './current-fix';
 import { trackedFix } from './tracked-fix';
-import { createTracking } from './tracking';
+import { createTracking, isAlwaysAllowed } from './tracking';
 
 /** Long enough for an SOS countdown to end after its sender has left the app. */
 const LINGER_MS = 7 * SECOND_MS;
@@ -32,7 +32,9 @@ export function createNativeLocator({ whenStarted }: Launching): Locator {
 
   const replaceGeofences = oneAtATime(async () => {
     await BackgroundGeolocation.removeGeofences();
-    if (regions.length > 0) await BackgroundGeolocation.addGeofences(regions.map(toGeofence));
+    // Both systems refuse geofences to an app that may locate only while in use.
+    if (regions.length === 0 || !(await isAlwaysAllowed())) return;
+    await BackgroundGeolocation.addGeofences(regions.map(toGeofence));
   });
 
   BackgroundGeolocation.onLocation(deliver);

@@ -42,11 +42,14 @@ export function createTracking(): Tracking {
   };
 }
 
-async function configure(mode: TrackingMode): Promise<State> {
+export async function isAlwaysAllowed(): Promise<boolean> {
   const { status } = await BackgroundGeolocation.getProviderState();
+  return status === AuthorizationStatus.Always;
+}
+
+async function configure(mode: TrackingMode): Promise<State> {
   const isIos = Platform.OS === 'ios';
-  const isAlwaysAllowed = status === AuthorizationStatus.Always;
-  const config = trackingConfig({ mode, isIos, isAlwaysAllowed });
+  const config = trackingConfig({ mode, isIos, isAlwaysAllowed: await isAlwaysAllowed() });
   // Each Android window needs its own `ready`, and gets no events if one came while there was no
   // window. A repeated `ready` only applies the config.
   return isIos || AppState.currentState === 'active'
