@@ -4,28 +4,28 @@ import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   isScannedCode,
-  useCameraPermission,
   useObjectOutput,
   type CameraRef,
   type ScannedObjectType,
 } from 'react-native-vision-camera';
 import type { ScannerProps } from '../ports/views/scanner';
+import { mayUseCamera } from './camera-permission';
 
 const QR_ONLY: ScannedObjectType[] = ['qr'];
 const SNAPSHOT_INTERVAL_MS = 400;
 const SNAPSHOT_WIDTH = 400;
 
 export function Scanner(props: ScannerProps): ReactNode {
-  const { hasPermission, requestPermission } = useCameraPermission();
+  const [isAllowed, setAllowed] = useState(false);
   const giveUp = useEffectEvent(props.onUnavailable);
   useEffect(() => {
-    requestPermission().then(
-      (isAllowed) => isAllowed || giveUp(),
+    mayUseCamera().then(
+      (mayUse) => (mayUse ? setAllowed(true) : giveUp()),
       () => giveUp(),
     );
-  }, [requestPermission]);
+  }, []);
 
-  if (!hasPermission) return null;
+  if (!isAllowed) return null;
   return Platform.OS === 'ios' ? <SystemScanner {...props} /> : <SnapshotScanner {...props} />;
 }
 
@@ -71,6 +71,8 @@ function SnapshotScanner({ onScan, onUnavailable }: ScannerProps): ReactNode {
       ref={camera}
       isActive
       device="back"
+      // The default surface is a layer of its own, which a rounded, scrolling frame cannot clip.
+      implementationMode="compatible"
       onPreviewStarted={() => setShowing(true)}
       onPreviewStopped={() => setShowing(false)}
       onError={onUnavailable}
@@ -84,6 +86,8 @@ async function readQr(camera: CameraRef): Promise<string | undefined> {
   const scaledHeight = Math.round((snapshot.height * SNAPSHOT_WIDTH) / snapshot.width);
   const small = await snapshot.resizeAsync(SNAPSHOT_WIDTH, scaledHeight);
   const { buffer, width, height } = await small.toRawPixelDataAsync();
+  // Megabytes a try, which would otherwise wait for two garbage collectors.
+  snapshot.dispose();
   return jsQR(new Uint8ClampedArray(buffer), width, height, { inversionAttempts: 'dontInvert' })
     ?.data;
 }

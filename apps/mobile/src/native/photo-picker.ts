@@ -1,8 +1,9 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { Dirs, FileSystem, Util } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { toByteArray } from 'react-native-quick-base64';
 import type { PhotoPicker } from '../ports/photo-picker';
+import { mayUseCamera } from './camera-permission';
 
 /** Below 1, or the library may hand over the original file. */
 const QUALITY = 0.7;
@@ -13,16 +14,11 @@ const COPIES =
     ? { folder: `${Util.dirname(Dirs.DocumentDir)}/tmp`, name: /^[\dA-F-]{36}\.(jpg|png|gif)$/ }
     : { folder: Dirs.CacheDir, name: /^rn_image_picker_lib_temp_/ };
 
-/** iOS asks by itself. Android wants the permission from any app that declares it. */
-async function mayOpenCamera(): Promise<boolean> {
-  if (Platform.OS === 'ios') return true;
-  return (await PermissionsAndroid.request('android.permission.CAMERA')) === 'granted';
-}
-
 export function createPhotoPicker(): PhotoPicker {
   return {
     async pick(source, maxSidePx) {
-      if (source === 'camera' && !(await mayOpenCamera())) return 'refused';
+      // The picker never asks. Once refused, it fails on Android and shows a black camera on iOS.
+      if (source === 'camera' && !(await mayUseCamera())) return 'refused';
       const launch = source === 'camera' ? launchCamera : launchImageLibrary;
       const { didCancel, errorCode, errorMessage, assets } = await launch({
         mediaType: 'photo',
