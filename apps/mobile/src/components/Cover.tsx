@@ -23,7 +23,8 @@ export function Cover({ with: cover, children }: CoverProps): ReactNode {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={hasCover}>
+      {/* Or the native view would come and go with `aria-hidden`, detaching every screen in it. */}
+      <View collapsable={false} style={styles.fill} aria-hidden={hasCover}>
         <CoveredContext value={isCovered}>{children}</CoveredContext>
       </View>
       {hasCover && <View style={StyleSheet.absoluteFill}>{cover}</View>}

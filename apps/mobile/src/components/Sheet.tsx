@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../theme/palette-context';
 import { SCRIM } from '../theme/palettes';
@@ -16,13 +24,19 @@ interface SheetProps {
   /** Rows, or an `Inset`. */
   children?: ReactNode;
   footer?: ReactNode;
+  /**
+   * Keeps it open under the lock. While a system picker is over a sheet, iOS would close the picker
+   * instead, and leave a sheet that no tap can close.
+   */
+  isUnderPicker?: boolean;
 }
 
 /** A panel over the screen, open for as long as it is rendered. Show one at a time: iOS needs that. */
-export function Sheet({ title, lead, onClose, children, footer }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, lead, onClose, children, footer, isUnderPicker } = props;
   const backgroundColor = usePalette().panel;
   const { top, bottom } = useSafeAreaInsets();
-  if (!useIsInFront()) return null;
+  if (!useIsInFront() && !isUnderPicker) return null;
 
   return (
     <Modal
@@ -32,7 +46,11 @@ export function Sheet({ title, lead, onClose, children, footer }: SheetProps): R
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onMoveShouldSetResponder={keepFromParents}
+        style={[styles.scrim, { paddingTop: top }]}
+      >
         <Pressable aria-hidden style={styles.outside} onPress={onClose} />
         <View
           onAccessibilityEscape={onClose}
@@ -57,6 +75,12 @@ export function Sheet({ title, lead, onClose, children, footer }: SheetProps): R
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A touch in a modal also reaches the views that rendered it, which could take it for a drag. */
+function keepFromParents(event: GestureResponderEvent): boolean {
+  event.stopPropagation();
+  return false;
 }
 
 const styles = StyleSheet.create({

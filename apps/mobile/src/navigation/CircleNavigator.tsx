@@ -14,6 +14,12 @@ import { useAlertAnnouncement } from './use-alert-announcement';
 import { useNavigationTheme } from './use-navigation-theme';
 import { usePendingDestination } from './use-pending-destination';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 goes back on a swipe from anywhere, even one on a slider, a map or the held SOS button.
+  fullScreenGestureEnabled: false,
+};
+
 export function CircleNavigator(): ReactNode {
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
@@ -26,7 +32,7 @@ export function CircleNavigator(): ReactNode {
       theme={useNavigationTheme()}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {circleRoutes}
         {settingsRoutes}

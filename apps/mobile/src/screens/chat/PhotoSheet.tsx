@@ -42,6 +42,7 @@ export function PhotoSheet({ onClose }: { onClose(): void }): ReactNode {
       title="Send a photo"
       lead="Its location data is removed first."
       onClose={onClose}
+      isUnderPicker={pick.isBusy}
       footer={
         <>
           <ErrorText message={refusal ?? send.error ?? pick.error} />

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@homeport/shared';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { say, textsOf } from '../../integration/chatting';
 import { createScreenWorld, show, tap, type } from '../../integration/screen-harness';
+import { paidCircleOf } from '../../integration/shopping';
 
 const world = createScreenWorld();
 
@@ -101,4 +102,18 @@ it('leads to the settings when the microphone is refused', async () => {
   await tap('Open settings');
 
   await waitFor(() => expect(ada.ports.permissions.openedPages).toEqual(['app']));
+});
+
+it('leaves the photo sheet under an open picker when the lock covers the app', async () => {
+  const [ada] = await paidCircleOf(world, 1);
+  await ada.app.lock.setOn(true);
+  ada.ports.photoPicker.pick = () => new Promise(() => undefined);
+  show(ada);
+  await tap('Chat');
+  await tap('Add a photo');
+  await tap('Take a photo');
+
+  act(() => ada.ports.lifecycle.setVisibility('inactive'));
+
+  expect(screen.getByText('Send a photo', { includeHiddenElements: true })).toBeOnTheScreen();
 });

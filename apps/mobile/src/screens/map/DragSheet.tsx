@@ -5,6 +5,7 @@ import { DURATION_MS, MIN_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
 
 export const HANDLE_HEIGHT = MIN_HEIGHT.touch;
 const FLICK_MS = 150;
+const TAP_WITHIN_POINTS = 8;
 
 type Stop = 'low' | 'resting' | 'full';
 const STOPS: Stop[] = ['low', 'resting', 'full'];
@@ -44,7 +45,7 @@ export function DragSheet(props: DragSheetProps): ReactNode {
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
-        onMoveShouldSetPanResponderCapture: (_, { dy }) => isDrag(dy),
+        onMoveShouldSetPanResponder: (_, { dy }) => isDrag(dy),
         onPanResponderMove: (_, { dy }) =>
           height.setValue(Math.max(heights.low, Math.min(heights.full, heights[target.stop] - dy))),
         onPanResponderEnd(_, { dy, vy }) {
@@ -82,7 +83,7 @@ export function DragSheet(props: DragSheetProps): ReactNode {
 }
 
 function isDrag(dy: number): boolean {
-  return Math.abs(dy) > SPACE.xs;
+  return Math.abs(dy) > TAP_WITHIN_POINTS;
 }
 
 function nearestStop(heights: Record<Stop, number>, height: number): Stop {

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { HOME } from '../../integration/family';
 import { createScreenWorld, show, tap, type } from '../../integration/screen-harness';
+import { RestoreScreen } from '../transfer/RestoreScreen';
 
 const world = createScreenWorld();
 
@@ -80,4 +81,17 @@ it('says that an unknown code has expired', async () => {
   await tap('Join');
 
   expect(await screen.findByText('Invite expired — ask for a new one')).toBeOnTheScreen();
+});
+
+it('lets no swipe leave a restore that is under way', async () => {
+  const phone = await world.freshPhone();
+  phone.ports.localNetwork.find = () => new Promise(() => undefined);
+  show(phone);
+  await tap('Restore from old phone');
+  await type('Transfer code', 'ABCD-EFGH-ABCD-EFGH');
+  await tap('Restore');
+
+  act(() => screen.UNSAFE_getByType(RestoreScreen).props.onBack());
+
+  expect(screen.getByText('Looking for your old phone…')).toBeOnTheScreen();
 });

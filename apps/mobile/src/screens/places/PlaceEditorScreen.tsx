@@ -126,6 +126,8 @@ function PlaceFields(props: FieldsProps): ReactNode {
           onChangeText={(note) => onChange({ note })}
           error={errors.note}
           multiline
+          // iOS brings it out from under the keyboard only if it does not scroll by itself.
+          scrollEnabled={false}
         />
       </Inset>
       <SectionLabel>Tell the circle</SectionLabel>

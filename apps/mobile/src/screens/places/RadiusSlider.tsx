@@ -33,9 +33,11 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactNod
     set(MIN_RADIUS_M + (RANGE_M * (nativeEvent.pageX - left)) / width);
   }
 
-  function grab(event: GestureResponderEvent): void {
+  /** True keeps Android's scroll view from taking over a finger that strays up or down. */
+  function grab(event: GestureResponderEvent): boolean {
     track.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
     drag(event);
+    return true;
   }
 
   return (

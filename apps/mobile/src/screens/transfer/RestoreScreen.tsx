@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,8 @@ export function RestoreScreen({ onBack }: { onBack(): void }): ReactNode {
     setCamera('off');
     return restore(app, text, setStep);
   });
+  // After a swipe back, the restore would go on, or fail, out of sight.
+  usePreventRemove(restoring.isBusy, () => undefined);
 
   if (restoring.isBusy) {
     return (
