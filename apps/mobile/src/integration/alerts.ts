@@ -10,9 +10,6 @@ export async function sendSos(phone) {
 
 export const alertsOn = (phone) => phone.app.safety.alerts.list.all();
 
-export const trayTitlesOf = (phone) =>
-  [...phone.ports.notifier.tray.values()].map((notice) => notice.title);
-
 /** The titles of the loud notices that have appeared. */
 export const alarmsOn = (phone) =>
   phone.ports.notifier.shown

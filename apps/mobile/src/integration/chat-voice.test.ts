@@ -1,6 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { restore } from '../transfer/restore';
 import { asText, attachmentOn, openOn, plainFilesOn } from './chatting';
 import { createWorld } from './harness';
 
@@ -46,13 +45,9 @@ describe('a voice note', () => {
 
   it('that is still unsent goes out from a new phone after a transfer', async () => {
     const [ada, ben] = await world.circleOf(2);
-    const { store, showCode } = ada.app.handover;
     ada.goOffline();
     const sound = await sendVoice(ada);
-    store.subscribe((state) => state.answer?.(true));
-    await showCode();
-
-    await restore((await world.freshPhone()).app, store.getState().qrText);
+    await world.replacementFor(ada);
 
     await expect.poll(() => openOn(ben)).toBe(sound);
   });

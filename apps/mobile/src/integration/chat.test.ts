@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { tally } from '../chat/reactions';
 import { ALERT_RECORD } from '../safety/alert-record';
 import { chatNoticesOf, feedOf, messagesOf, say, textsOf } from './chatting';
-import { HOME, invite } from './family';
+import { invite } from './family';
 import { createWorld } from './harness';
+import { addPlace } from './place-steps';
 
 const world = createWorld();
 
@@ -161,9 +162,8 @@ describe('a system line', () => {
 
   it('tells of a new place', async () => {
     const [ada, ben] = await world.circleOf(2);
-    const settings = { radiusM: 100, note: '', alertArrive: true, alertLeave: true };
 
-    ada.app.places.save(ada.circle.id, { ...HOME, ...settings, id: ada.app.newId(), name: 'Home' });
+    await addPlace([ada]);
 
     await expect.poll(() => linesOf(ben)).toContain('Ada added the place Home');
   });

@@ -2,19 +2,10 @@ import { MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { HOME, syncAll } from './family';
 import { createWorld, near } from './harness';
-import { requestOn, trayTitles } from './requests-on';
+import { addPlace } from './place-steps';
+import { requestOn } from './requests-on';
 
 const world = createWorld({ hasSampleTown: true });
-
-function saveHome(phone) {
-  const settings = { radiusM: 100, note: '', alertArrive: false, alertLeave: false };
-  phone.app.places.save(phone.circle.id, {
-    ...HOME,
-    ...settings,
-    id: phone.app.newId(),
-    name: 'Home',
-  });
-}
 
 function pressCheckIn({ ports: { notifier } }) {
   const notice = notifier.shown.findLast(({ title }) => title.endsWith('to check in'));
@@ -31,7 +22,7 @@ async function benAsked() {
 describe('checking in', () => {
   it('sends the saved place that the member is at', async () => {
     const [ada, ben] = await world.circleOf(2);
-    saveHome(ada);
+    await addPlace([ada]);
 
     const id = await ada.app.requests.checkIn(ada.circle.id);
 
@@ -79,7 +70,7 @@ describe('asking for a check-in', () => {
     await syncAll(ada, ben, cleo);
 
     const asks = [ben, cleo].map((phone) =>
-      trayTitles(phone).filter((title) => /asked/.test(title)),
+      phone.trayTitles().filter((title) => /asked/.test(title)),
     );
     expect(asks).toEqual([['Ada asked you to check in'], []]);
   });
@@ -99,7 +90,7 @@ describe('asking for a check-in', () => {
 
     await ben.app.requests.checkIn(ben.circle.id);
 
-    await expect.poll(() => trayTitles(ben)).toEqual([]);
+    await expect.poll(ben.trayTitles).toEqual([]);
   });
 
   it('takes its notification away once it has expired', async () => {
@@ -107,7 +98,7 @@ describe('asking for a check-in', () => {
 
     world.clock.jump(31 * MINUTE_MS);
 
-    await expect.poll(() => trayTitles(ben)).toEqual([]);
+    await expect.poll(ben.trayTitles).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { SPOTS } from '@homeport/api/dev/sample-town';
 import { setUp } from '../../dev/set-up';
 import { MemberColor } from '../circles/profile';
+import { restore } from '../transfer/restore';
 import { startTestPhone } from './test-phone';
 
 const NAMES = 'Ada Ben Cleo Dara Eli Fay Gus Hana Ivo Jude Kai Lena Milo'.split(' ');
@@ -55,13 +56,26 @@ export function createPhoneShelf(server) {
     return phones;
   }
 
+  /** Gives the new phone that `old` has been transferred to, at home and through onboarding. */
+  async function replacementFor(old) {
+    const { store, showCode } = old.app.handover;
+    const fresh = await freshPhone();
+    store.subscribe((state) => state.answer?.(true));
+    await showCode();
+    await restore(fresh.app, store.getState().qrText);
+    return onboard(fresh, fresh.app.identity.card().profile.name);
+  }
+
   /** Gives the faults that the phones reported. */
   function killAll() {
     const phones = handedOut.splice(0);
-    nearby.clear();
-    for (const used of phones) used.kill();
+    for (const used of phones) {
+      used.kill();
+      // A transfer code that is still on show has a TCP server behind it.
+      used.app.handover.withdraw();
+    }
     return phones.flatMap((used) => used.errors);
   }
 
-  return { freshPhone, phone, circleOf, killAll };
+  return { freshPhone, phone, circleOf, replacementFor, killAll };
 }

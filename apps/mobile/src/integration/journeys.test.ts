@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { ALERT_RECORD } from '../safety/alert-record';
 import { HOME, SCHOOL, syncAll } from './family';
 import { createWorld, near } from './harness';
-import { requestOn, trayTitles } from './requests-on';
+import { requestOn } from './requests-on';
 
 const world = createWorld();
 const DOWN_THE_ROAD = moveBy(HOME, 120, 45);
@@ -152,6 +152,6 @@ describe('Walk with me', () => {
 
     world.clock.jump(2 * HOUR_MS + MINUTE_MS);
 
-    await expect.poll(() => trayTitles(ada)).toContain("Ben's walk timed out");
+    await expect.poll(ada.trayTitles).toContain("Ben's walk timed out");
   });
 });

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@homeport/shared';
 import { expect, it } from 'vitest';
 import { HOME, invite, PARK, SCHOOL, syncAll } from './family';
 import { createWorld } from './harness';
-import { requestOn, trayTitles } from './requests-on';
+import { requestOn } from './requests-on';
 
 const world = createWorld();
 
@@ -100,7 +100,7 @@ it('tells the rider when the driver pauses sharing', async () => {
 
   ada.app.sharing.pause('1h');
 
-  await expect.poll(() => trayTitles(ben)).toEqual(["Your driver can't come"]);
+  await expect.poll(ben.trayTitles).toEqual(["Your driver can't come"]);
 });
 
 it('is open again once its driver has left the circle', async () => {

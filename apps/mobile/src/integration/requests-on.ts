@@ -6,7 +6,3 @@ export function requestOn(phone, id) {
   const request = requests.find((known) => known.id === id);
   return request && { ...request, state: stateAt(request, phone.app.clock.now()) };
 }
-
-export function trayTitles(phone) {
-  return [...phone.ports.notifier.tray.values()].map((notice) => notice.title);
-}

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { ALERT_END_RECORD, ALERT_RECORD } from '../safety/alert-record';
-import { alarmsOn, alertsOn, sendSos, trayTitlesOf } from './alerts';
+import { alarmsOn, alertsOn, sendSos } from './alerts';
 import { invite, syncAll } from './family';
 import { createWorld } from './harness';
 
@@ -61,7 +61,7 @@ describe('ending an alert', () => {
 
     ben.app.safety.alerts.markSafe();
 
-    await expect.poll(() => trayTitlesOf(ada)).toEqual(['Ben joined Family', 'Ben is safe']);
+    await expect.poll(ada.trayTitles).toEqual(['Ben joined Family', 'Ben is safe']);
   });
 
   it('sounds no alarm on a phone that returns an hour after the end', async () => {
@@ -142,7 +142,7 @@ describe('a phone that takes pushes', () => {
 
     await ada.ports.push.collect();
 
-    expect(trayTitlesOf(ada)).toEqual([SOS_NOTICE]);
+    expect(ada.trayTitles()).toEqual([SOS_NOTICE]);
   });
 
   it('shows an alert once that comes both ways', async () => {
@@ -151,7 +151,7 @@ describe('a phone that takes pushes', () => {
 
     await ada.ports.push.collect();
 
-    expect(ada.noticeTitles().filter((title) => title === SOS_NOTICE)).toEqual(trayTitlesOf(ada));
+    expect(ada.noticeTitles().filter((title) => title === SOS_NOTICE)).toEqual(ada.trayTitles());
   });
 
   it('keeps the fixed text if it cannot fetch the alert', async () => {
@@ -160,7 +160,7 @@ describe('a phone that takes pushes', () => {
 
     await ada.ports.push.collect();
 
-    expect(trayTitlesOf(ada)).toEqual([FIXED_TEXT]);
+    expect(ada.trayTitles()).toEqual([FIXED_TEXT]);
   });
 
   it('opens the alert when the fixed text is tapped', async () => {

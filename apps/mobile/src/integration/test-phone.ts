@@ -99,6 +99,7 @@ export async function startTestPhone({ url, clock }, nearby = new Set()) {
     memberIdOf: (other) => other.app.circles.get(phone.circle.id).myId,
     positionOf: (other) => phone.app.positions.latest(phone.circle.id, phone.memberIdOf(other)),
     memberNames: () => membersOf(phone.circle).map((member) => member.name),
+    trayTitles: () => [...ports.notifier.tray.values()].map((notice) => notice.title),
     noticeTitles: () => ports.notifier.shown.map((notice) => notice.title),
   };
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { alarmsOn, alertsOn, trayTitlesOf } from '../alerts';
+import { alarmsOn, alertsOn } from '../alerts';
 import { crash } from '../drive';
 import { createWorld, near } from '../harness';
 
@@ -104,7 +104,7 @@ describe('the crash prompt', () => {
 
     await waitOutTheMinute();
 
-    await expect.poll(() => trayTitlesOf(cleo)).toEqual(['Your crash alert is on']);
+    await expect.poll(cleo.trayTitles).toEqual(['Your crash alert is on']);
   });
 
   it.each([
