@@ -92,6 +92,20 @@ describe('place events', () => {
     expect(placeTitles(ada)).toEqual(['Ben left Home']);
   });
 
+  it('stay on show when their push has woken the phone', async () => {
+    const { ada, ben } = await circleWithSchool();
+    const { attempts } = world.relay.parts.pushSender;
+    ada.ports.push.address = ada.app.newId();
+    await ada.restart();
+    ada.app.link.close();
+    await settleAt(ben, SCHOOL);
+    await expect.poll(() => attempts.map(({ token }) => token)).toContain(ada.ports.push.address);
+
+    await ada.ports.push.collect();
+
+    expect(ada.trayTitles()).toContain('Ben arrived at School');
+  });
+
   it('ask a phone that has gone quiet for the second point', async () => {
     const { ada, ben } = await circleWithSchool();
     await ben.moveTo(SCHOOL);

@@ -40,6 +40,7 @@ export function createPushes(core: Core, onTapped: (recordId: string) => void): 
 
   ports.push.onPush(async ({ ciphertextRef, isTapped }) => {
     // The push's fixed text has to stay unless the phone has read what it stands for.
+    // Its id is the record's, so no notice of the app's own may go by a bare record id.
     if (await readEveryCircle(core)) notices.cancel(ciphertextRef);
     if (isTapped) onTapped(ciphertextRef);
     await core.tasks.settled();

@@ -20,7 +20,8 @@ export function announcePlaces(
     if (body.type === 'arrive' && lateList.concerning(circleId, senderId, body)?.isOpen) return;
     const name = nameOf(circles.get(circleId), senderId);
     const title = `${name} ${body.type === 'arrive' ? 'arrived at' : 'left'} ${place.name}`;
-    news.report(circleId, { id, memberId: senderId, title, ts: Math.min(body.ts, ts) }, isLive);
+    const event = { id: `place-event/${id}`, memberId: senderId, title, ts: Math.min(body.ts, ts) };
+    news.report(circleId, event, isLive);
   });
 
   records.on(PLACE_RECORD, ({ circleId, senderId, body, isMine, isFromBeforeJoining }) => {
