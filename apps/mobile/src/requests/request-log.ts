@@ -2,6 +2,7 @@ import type { PushPriority, Subject } from '@homeport/shared';
 import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { StoreApi } from 'zustand/vanilla';
 import { ROTATION_RECORD } from '../circles/circle-records';
+import type { Rotation } from '../circles/rotation';
 import type { Core } from '../core/create-core';
 import type { Received } from '../ws/record-kind';
 import { isActive, isFinal, type Request } from './request';
@@ -29,7 +30,7 @@ interface RequestsState {
 
 interface LogListeners {
   changed(circleId: string): void;
-  /** A step in the log has opened or changed this request. */
+  /** A step in the log, or its sender's leaving the circle, has opened or changed this request. */
   logged(circleId: string, request: Request, senderId: string): void;
   /** Its time has run out, by this phone's clock. */
   expired(circleId: string, request: Request): void;
@@ -98,26 +99,30 @@ export function createRequestLog(core: Core): RequestLog {
     dropPending(circleId, requestId);
   }
 
+  function tellOfChanges(circleId: string, before: Request[], senderId: string): void {
+    for (const request of stateOf(circleId).agreed) {
+      if (!before.includes(request)) events.emit('logged', circleId, request, senderId);
+    }
+  }
+
   function take(step: Received<Opening | Change>): void {
     const { circleId, senderId, isFromBeforeJoining } = step;
     const before = stateOf(circleId).agreed;
-    const agreed = withStep(before, step);
-    save(circleId, { agreed, pending: pendingBut(circleId, step.id) });
+    save(circleId, { agreed: withStep(before, step), pending: pendingBut(circleId, step.id) });
+    if (!isFromBeforeJoining) tellOfChanges(circleId, before, senderId);
+  }
 
-    if (isFromBeforeJoining) return;
-    for (const request of agreed) {
-      if (!before.includes(request)) events.emit('logged', circleId, request, senderId);
+  function takeDepartures({ circleId, ts, body, isFromBeforeJoining }: Received<Rotation>): void {
+    for (const goneId of body.removedId ? [body.removedId, ...body.leftIds] : body.leftIds) {
+      const before = stateOf(circleId).agreed;
+      save(circleId, { agreed: before.map((request) => withoutMember(request, goneId, ts)) });
+      if (!isFromBeforeJoining) tellOfChanges(circleId, before, goneId);
     }
   }
 
   records.on(OPENING_RECORD, take);
   records.on(CHANGE_RECORD, take);
-  records.on(ROTATION_RECORD, ({ circleId, ts, body: { removedId, leftIds } }) => {
-    for (const goneId of removedId ? [removedId, ...leftIds] : leftIds) {
-      const { agreed } = stateOf(circleId);
-      save(circleId, { agreed: agreed.map((request) => withoutMember(request, goneId, ts)) });
-    }
-  });
+  records.on(ROTATION_RECORD, takeDepartures);
   outbox.store.subscribe(({ items }) => {
     for (const { id, circleId, refusal } of items)
       if (refusal && circleId) dropPending(circleId, id);
