@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { HOME, syncAll } from './family';
+import { HOME, invite, syncAll } from './family';
 import { createWorld, near } from './harness';
 import { addPlace } from './place-steps';
 import { requestOn } from './requests-on';
@@ -83,6 +83,15 @@ describe('asking for a check-in', () => {
     await cleo.app.requests.checkIn(cleo.circle.id);
 
     await expect.poll(() => Object.keys(requestOn(ada, id).answers)).toEqual([cleo.circle.myId]);
+  });
+
+  it('stays hidden from someone who joins later', async () => {
+    const { ada, id } = await benAsked();
+    const cleo = await world.phone('Cleo');
+
+    await invite(ada, cleo);
+
+    expect(requestOn(cleo, id)).toBeUndefined();
   });
 
   it('takes its notification away once it is answered in the app', async () => {

@@ -5,7 +5,7 @@ import { ROTATION_RECORD } from '../circles/circle-records';
 import type { Rotation } from '../circles/rotation';
 import type { Core } from '../core/create-core';
 import type { Received } from '../ws/record-kind';
-import { isActive, isFinal, type Request } from './request';
+import { isActive, isFinal, isJourney, type Request } from './request';
 import {
   CHANGE_RECORD,
   OPENING_RECORD,
@@ -138,8 +138,8 @@ export function createRequestLog(core: Core): RequestLog {
 
     open(circleId, body) {
       const id = newId();
-      const subject: Subject | undefined =
-        body.kind === 'checked_in' ? undefined : { id, effect: 'set' };
+      // Only a journey concerns someone who joins while it lasts.
+      const subject: Subject | undefined = isJourney(body) ? { id, effect: 'set' } : undefined;
       records.send(OPENING_RECORD, { circleId, id, body, subject, push: pushFor(body.kind) });
       addPending(circleId, id, body);
       return id;

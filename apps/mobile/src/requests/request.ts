@@ -40,7 +40,7 @@ export function isAsk({ kind }: Request): boolean {
 }
 
 /** Whether someone is, or is to be, on the way somewhere. */
-export function isJourney({ kind }: Request): boolean {
+export function isJourney({ kind }: Pick<Request, 'kind'>): boolean {
   return kind === 'pickup' || kind === 'onmyway' || kind === 'walk';
 }
 
