@@ -80,7 +80,16 @@ describe('ending an alert', () => {
   it("lets no one else close it while the sender's phone is in touch", async () => {
     const { ada, alert } = await afterBensSos();
 
-    expect(() => ada.app.safety.alerts.close(alert)).toThrow('only they can end this alert');
+    await expect(ada.app.safety.alerts.close(alert)).rejects.toThrow('only they can end');
+  });
+
+  it("does not take the closer's own lack of signal for the sender's silence", async () => {
+    const { ada, alert } = await afterBensSos();
+    ada.goOffline();
+
+    world.clock.jump(11 * MINUTE_MS);
+
+    await expect(ada.app.safety.alerts.close(alert)).rejects.toThrow("You're offline");
   });
 
   it('tells a sender whose phone was dead who closed it', async () => {
@@ -88,10 +97,22 @@ describe('ending an alert', () => {
     ben.kill();
     world.clock.jump(11 * MINUTE_MS);
 
-    ada.app.safety.alerts.close(alert);
+    await ada.app.safety.alerts.close(alert);
     await ben.launch();
 
     await expect.poll(() => ben.noticeTitles()).toContain('Ada closed your alert');
+  });
+
+  it("passes on an I'm safe that had no signal until the alert was closed", async () => {
+    const { ada, ben, alert } = await afterBensSos();
+    ben.goOffline();
+    ben.app.safety.alerts.markSafe();
+    world.clock.jump(11 * MINUTE_MS);
+    await ada.app.safety.alerts.close(alert);
+
+    await ben.goOnline();
+
+    await expect.poll(ada.trayTitles).toContain('Ben is safe');
   });
 
   it("does not take another member's word that the sender is safe", async () => {

@@ -11,7 +11,7 @@ interface AlertListeners {
   ended(alert: Alert): void;
 }
 
-/** Applies records to the list. They may come early and repeatedly, but each event fires once. */
+/** Applies records to the list. They may come early and repeatedly, but each has its effect once. */
 export interface AlertReader {
   events: Emitter<AlertListeners>;
   takeReply(key: AlertKey, memberId: string, reply: Reply): void;
@@ -36,9 +36,12 @@ export function createAlertReader(core: Core, list: AlertList): AlertReader {
 
   function takeEnd(key: AlertKey, claimed: AlertEnd): void {
     const alert = list.find(key);
-    if (!alert || !isOpen(alert)) return;
+    if (!alert) return;
     // No one can say of someone else that they are safe.
     const outcome = claimed.byId === alert.memberId ? claimed.outcome : 'closed';
+    // The sender's own word is still news after another member has given up on hearing it.
+    const isLateWord = alert.end?.outcome === 'closed' && outcome !== 'closed';
+    if (!isOpen(alert) && !isLateWord) return;
     const end = { ...claimed, outcome };
     list.update(alert, { end });
     events.emit('ended', { ...alert, end });

@@ -31,8 +31,8 @@ export interface Alerts {
   markSafe(): void;
   /** Ends this alert as a false alarm: now if it has gone out, or else if it ever does. */
   withdraw(id: string): void;
-  /** Ends another member's alert. */
-  close(key: AlertKey): void;
+  /** Ends another member's alert. Fails while offline. */
+  close(key: AlertKey): Promise<void>;
 }
 
 export function createAlerts(core: Core): Alerts {
@@ -41,7 +41,10 @@ export function createAlerts(core: Core): Alerts {
   const reader = createAlertReader(core, list);
   const withdrawn = core.stores.saved<{ ids: string[] }>('withdrawn-alerts', { ids: [] });
   const withId = (id: string): Alert[] => list.all().filter((alert) => alert.id === id);
-  const follow = (): void => setEmergency(core, list.all().some(isMyEmergency));
+
+  function follow(): void {
+    core.stores.atomically(() => setEmergency(core, list.all().some(isMyEmergency)));
+  }
 
   function end({ circleId, id }: AlertKey, outcome: Outcome): void {
     // Tried again later, a refused alert would land behind its own end and stay open.
@@ -90,7 +93,9 @@ export function createAlerts(core: Core): Alerts {
       for (const alert of withId(id).filter(isMyEmergency)) end(alert, 'safe');
     },
 
-    close(key) {
+    async close(key) {
+      // The silence may be this phone's own, and the sender still calling.
+      await core.snapshots.refresh(key.circleId);
       const alert = list.find(key);
       if (!alert || alert.end) return;
       if (!mayClose(alert, positions.latest(alert.circleId, alert.memberId)?.ts, clock.now())) {
