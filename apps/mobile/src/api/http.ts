@@ -20,8 +20,10 @@ export function createHttp(network: Network): Http {
     const response = await client.request(request).catch(() => {
       throw new OfflineError();
     });
-    if (response.status < 300) return response.data;
-    throw refusalIn(response.status, response.data);
+    if (response.status >= 300) throw refusalIn(response.status, response.data);
+    // Our server never answers with text. A page means that a Wi-Fi login caught the request.
+    if (typeof response.data === 'string' && response.data !== '') throw new OfflineError();
+    return response.data;
   };
 }
 

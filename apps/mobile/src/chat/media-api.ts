@@ -3,7 +3,6 @@ import { MEDIA_CONTENT_TYPE, MINUTE_MS, type MediaKind } from '@homeport/shared'
 import type { AxiosResponseHeaders } from 'axios';
 import { z } from 'zod';
 import type { Api } from '../api/api';
-import { OfflineError } from '../core/errors';
 
 const TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -22,7 +21,7 @@ export async function uploadMedia(
   kind: MediaKind,
   sealed: Uint8Array,
 ): Promise<void> {
-  const reply = await api.request({
+  await api.request({
     method: 'put',
     url: urlOf(address),
     params: { kind },
@@ -32,8 +31,6 @@ export async function uploadMedia(
     data: new Uint8Array(sealed).buffer,
     timeout: TIMEOUT_MS,
   });
-  // Our server answers with no body. A page means that a Wi-Fi login caught the request.
-  if (reply) throw new OfflineError();
 }
 
 export async function downloadMedia(api: Api, address: MediaAddress): Promise<Uint8Array> {

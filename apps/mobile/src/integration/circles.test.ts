@@ -95,6 +95,13 @@ describe('a circle', () => {
     expect(ada.memberNames()).toEqual(['Ada']);
   });
 
+  it('is kept when a Wi-Fi login page answers the request to leave', async () => {
+    const [ada] = await world.circleOf(1);
+    ada.interceptOnce('/leave', async () => ({ status: 200, data: '<html>Sign in</html>' }));
+
+    await expect(ada.app.membership.leave(ada.circle.id)).rejects.toThrow("You're offline");
+  });
+
   it("erases the phone's data when it is the last one left", async () => {
     const [ada] = await world.circleOf(1);
 

@@ -71,9 +71,7 @@ export function createLink({ ports, clock, tasks }: Base, api: Api): Link {
   }
 
   async function sendByHttp(act: Act): Promise<void> {
-    const reply = await api.post('/v1/acts', act);
-    // Our server answers with no body. A page means that a Wi-Fi login caught the request.
-    if (reply) throw new OfflineError();
+    await api.post('/v1/acts', act);
   }
 
   return {
