@@ -1,4 +1,4 @@
-import { DAY_MS } from '@homeport/shared';
+import { DAY_MS, HOUR_MS } from '@homeport/shared';
 import type { Core } from '../core/create-core';
 import type { Notice } from '../ports/notifier';
 import { nextReminderTs } from './birthday-dates';
@@ -6,6 +6,8 @@ import { membersOf, type Circle } from './circle';
 
 /** Android keeps at most 50 scheduled notifications. */
 const MAX_SCHEDULED = 30;
+/** Android's alarms are inexact. Scheduled again within this time, one would slip by a year. */
+const MAY_SHOW_LATE_MS = 2 * HOUR_MS;
 
 interface Reminder {
   notice: Notice;
@@ -42,16 +44,21 @@ export function keepBirthdayReminders({
 }: Core): void {
   const scheduled = stores.saved<{ ids: string[] }>('birthday-reminders', { ids: [] });
   const renewal = deadlines.define('renew-birthdays', schedule);
+  const zoneOffset = (): number => new Date(clock.now()).getTimezoneOffset();
+  let scheduledOffset: number | undefined;
 
   function schedule(): void {
-    const reminders = remindersFor(circles.all(), clock.now());
+    const now = clock.now();
+    const reminders = remindersFor(circles.all(), now - MAY_SHOW_LATE_MS);
     const ids = reminders.map(({ notice }) => notice.id);
     for (const id of scheduled.getState().ids) if (!ids.includes(id)) notices.cancel(id);
-    for (const { notice, ts } of reminders) notices.schedule(notice, ts);
+    for (const { notice, ts } of reminders) if (ts > now) notices.schedule(notice, ts);
     scheduled.setState({ ids });
+    scheduledOffset = zoneOffset();
     if (reminders[0]) renewal.set(reminders[0].ts + DAY_MS);
   }
 
   events.on('started', schedule);
+  events.on('woke', () => zoneOffset() !== scheduledOffset && schedule());
   circles.store.subscribe((state, before) => state.circles !== before.circles && schedule());
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@homeport/shared';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { seatOf } from '../circles/circle';
 import { HOME, SCHOOL, syncAll } from './family';
 import { createWorld, near } from './harness';
@@ -203,15 +203,39 @@ describe('why a phone may go quiet', () => {
 });
 
 describe('a birthday', () => {
-  it('reminds the other members at 09:00 on the day', async () => {
+  const NINE_TS = Date.parse('2027-05-14T09:00Z');
+  const remindersOn = (phone) => [...phone.ports.notifier.scheduled.values()];
+
+  async function adaKnowsBens() {
     const [ada, ben] = await world.circleOf(2);
-
     ben.app.identity.setProfile({ name: 'Ben', color: 'mint', birthday: { month: 5, day: 14 } });
+    await syncAll(ada, ben);
+    return ada;
+  }
 
-    await expect
-      .poll(() => [...ada.ports.notifier.scheduled.values()])
-      .toMatchObject([
-        { notice: { title: "It's Ben's birthday" }, ts: Date.parse('2027-05-14T09:00') },
-      ]);
+  afterEach(() => vi.unstubAllEnvs());
+
+  it('reminds the other members at 09:00 on the day', async () => {
+    expect(remindersOn(await adaKnowsBens())).toMatchObject([
+      { notice: { title: "It's Ben's birthday" }, ts: NINE_TS },
+    ]);
+  });
+
+  it('keeps to 09:00 on a phone that changes time zone', async () => {
+    const ada = await adaKnowsBens();
+
+    vi.stubEnv('TZ', 'Asia/Tokyo');
+    await ada.sync();
+
+    expect(remindersOn(ada)).toMatchObject([{ ts: Date.parse('2027-05-14T09:00+09:00') }]);
+  });
+
+  it('is not put off for a year by a restart while the system is late with it', async () => {
+    const ada = await adaKnowsBens();
+
+    ada.ports.clock = { ...world.clock, now: () => NINE_TS + 10 * MINUTE_MS };
+    await ada.restart();
+
+    expect(remindersOn(ada)).toMatchObject([{ ts: NINE_TS }]);
   });
 });
