@@ -1,6 +1,6 @@
 import { HOUR_MS, moveBy, SECOND_MS } from '@homeport/shared';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { recordKind } from '../ws/record-kind';
 import { HOME, OFFICE, PARK, SCHOOL } from './family';
@@ -20,6 +20,13 @@ function numbersHeardBy({ app }) {
 
 const sendNumber = ({ app, circle }, number) =>
   app.records.send(NUMBER, { circleId: circle.id, body: { number } });
+
+async function waitAMinute(phone) {
+  for (let step = 0; step < 6; step++) {
+    world.clock.jump(10 * SECOND_MS);
+    await phone.settle();
+  }
+}
 
 describe('the outbox', () => {
   it('delivers everything once, in order, whatever befalls the phone', async () => {
@@ -46,6 +53,22 @@ describe('the outbox', () => {
       }),
       { seed: 2027, numRuns: 15, endOnFailure: true },
     );
+  });
+
+  it('delivers once after a minute of failing sends on a network that claims to be up', async () => {
+    const [ada, ben] = await world.circleOf(2);
+    const heard = numbersHeardBy(ada);
+    const { sendRequest, openSocket } = ben.ports.network;
+    ben.ports.network.sendRequest = () => Promise.reject(new Error('timed out'));
+    ben.ports.network.openSocket = () => ({ send: () => undefined, close: () => undefined });
+    await ben.restart();
+    sendNumber(ben, 1);
+    await waitAMinute(ben);
+
+    Object.assign(ben.ports.network, { sendRequest, openSocket });
+    await waitAMinute(ben);
+
+    await expect.poll(() => heard).toEqual([1]);
   });
 
   it('sends what is queued behind a refused item', async () => {
@@ -130,6 +153,28 @@ describe('the upload cadence', () => {
   });
 });
 
+describe('a pin', () => {
+  it('keeps moving through twelve hours of fixes with accuracy 150 to 500 m', async () => {
+    const [ada, ben] = await world.circleOf(2);
+
+    for (let hour = 1; hour <= 12; hour++) {
+      const spot = moveBy(HOME, hour * 200, 0);
+      world.clock.jump(HOUR_MS);
+      await ben.ports.locator.report({ ...spot, accuracyM: hour % 2 ? 150 : 500 });
+
+      await expect.poll(() => ada.positionOf(ben)).toEqual(near(spot));
+    }
+  });
+
+  it('shows a good fix whose battery is -1', async () => {
+    const [ada, ben] = await world.circleOf(2);
+
+    await ben.moveTo({ ...SCHOOL, battery: -1 });
+
+    await expect.poll(() => ada.positionOf(ben)).toEqual(near(SCHOOL));
+  });
+});
+
 describe('the link to the server', () => {
   it('resumes sharing unaided after the server has been down for an hour', async () => {
     const [ada, ben] = await world.circleOf(2);
@@ -140,6 +185,18 @@ describe('the link to the server', () => {
     await world.relay.start();
 
     await expect.poll(() => ada.positionOf(ben)).toEqual(near(PARK));
+  });
+
+  it('opens one socket, however often it is woken on the way back', async () => {
+    const [ada] = await world.circleOf(1);
+    ada.goOffline();
+    await waitAMinute(ada);
+    const openSocket = vi.spyOn(ada.ports.network, 'openSocket');
+
+    await Promise.all([ada.goOnline(), ada.sync()]);
+    await syncAll(ada);
+
+    expect(openSocket).toHaveBeenCalledOnce();
   });
 
   it('registers again when the server no longer knows its token', async () => {

@@ -1,9 +1,8 @@
 import { formatCode } from '@homeport/crypto';
 import { MINUTE_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
-import { setUp } from '../../../dev/set-up';
 import { restore } from '../../transfer/restore';
-import { HOME, SCHOOL, syncAll } from '../family';
+import { SCHOOL, syncAll } from '../family';
 import { createWorld, near } from '../harness';
 
 const world = createWorld();
@@ -84,14 +83,11 @@ describe('check 11: circles move to a new phone', () => {
   });
 
   it('lets the circle see the new phone as the same member', async () => {
-    const phones = await codeOnShow({ size: 2 });
-    const { fresh, ben } = phones;
-    const { myId, id } = phones.old.circle;
-    await transfer(phones);
-    fresh.ports.locator.reading = HOME;
-    await setUp(fresh.app, fresh.app.identity.card().profile);
-    await fresh.app.tracker.locate();
+    const [old, ben] = await world.circleOf(2);
+    const { myId, id } = old.circle;
 
+    const fresh = await world.replacementFor(old);
+    await fresh.app.tracker.locate();
     await fresh.moveTo(SCHOOL);
 
     await expect.poll(() => ben.app.positions.latest(id, myId)).toEqual(near(SCHOOL));
@@ -105,6 +101,15 @@ describe('check 11: circles move to a new phone', () => {
     await transfer(phones);
 
     await expect.poll(() => phones.ben.circle.name).toBe('The Okafors');
+  });
+
+  it('keeps a pause running on the new phone', async () => {
+    const [old] = await world.circleOf(1);
+    old.app.sharing.pause('8h');
+
+    const fresh = await world.replacementFor(old);
+
+    expect(fresh.app.consent.mayShare(fresh.circle.id)).toBe(false);
   });
 
   it('erases the old phone', async () => {
