@@ -6,7 +6,7 @@ import { tripFrom } from './trip-log';
 
 interface DriveState {
   drive?: Drive;
-  /** The circles that were allowed every fix of it, and so may hear of the trip. */
+  /** The circles that may hear of the trip. None, once it has a fix from a pause. */
   circleIds: string[];
   phoneUseMs: number;
   /** How old the latest fix was on arrival. It has the satellites' time, and a phone may run fast. */
@@ -54,11 +54,12 @@ export function followDrives(core: Core, share: (circleId: string, trip: Trip) =
     if (!drive) return;
 
     const audience = before ? circleIds : circles.all().map(({ id }) => id);
-    const isLogged = drive.log.last === fix;
+    // Lost mode is for finding a phone, which takes no report of how it was driven.
+    const isPrivate = drive.log.last === fix && consent.isFromPause(fix.ts);
     store.setState({
       drive,
       lagMs: clock.now() - fix.ts,
-      circleIds: audience.filter((id) => !isLogged || consent.mayShare(id, fix.ts)),
+      circleIds: isPrivate ? [] : audience,
     });
     if (drive.detectedTs === fix.ts) tracker.setDriving(true);
     if (before) tasks.run(countPhoneUse(movingMsBetween(before.last, drive.last)));

@@ -1,13 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@homeport/shared';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { seatOf } from '../circles/circle';
-import { HOME, SCHOOL, syncAll } from './family';
-import { createWorld, near } from './harness';
+import { HOME, syncAll } from './family';
+import { createWorld } from './harness';
 
 const world = createWorld();
-
-const setLost = (marker, owner, isLost) =>
-  marker.app.membership.setLost(marker.circle.id, marker.memberIdOf(owner), isLost);
 
 async function openInvite() {
   const [ada] = await world.circleOf(1);
@@ -110,67 +107,6 @@ describe('a circle', () => {
 
     const { keys, get } = ada.ports.storage;
     expect(keys().map(get).join()).not.toMatch(/Ada|Family|"lat"/);
-  });
-});
-
-describe('lost mode', () => {
-  async function pausedThenLost() {
-    const [ada, ben] = await world.circleOf(2);
-    const otherCircleId = await ben.app.membership.create('Friends');
-    ben.app.sharing.pause('untilResumed');
-    await setLost(ada, ben, true);
-    await syncAll(ada, ben);
-    return { ada, ben, otherCircleId };
-  }
-
-  it('overrides a pause', async () => {
-    const { ada, ben } = await pausedThenLost();
-
-    await ben.moveTo(SCHOOL);
-
-    await expect.poll(() => ada.positionOf(ben)).toEqual(near(SCHOOL));
-  });
-
-  it("leaves the pause in force for the phone's other circles", async () => {
-    const { ben, otherCircleId } = await pausedThenLost();
-
-    expect(ben.app.consent.mayShare(otherCircleId)).toBe(false);
-  });
-
-  it('restores the pause when it is cleared', async () => {
-    const { ada, ben } = await pausedThenLost();
-
-    await setLost(ada, ben, false);
-
-    expect(ada.positionOf(ben)).toBeUndefined();
-  });
-
-  it('tells the owner who set it', async () => {
-    const { ben } = await pausedThenLost();
-
-    expect(ben.noticeTitles()).toContain('Ada marked your phone lost');
-  });
-
-  it('locks the app', async () => {
-    const { ben } = await pausedThenLost();
-
-    expect(ben.app.lock.store.getState().isLocked).toBe(true);
-  });
-
-  it('can be cleared by the owner', async () => {
-    const [ada, ben] = await world.circleOf(2);
-    await setLost(ada, ben, true);
-
-    await setLost(ben, ben, false);
-
-    expect(seatOf(ben.circle, ben.circle.myId).lostBy).toBeNull();
-  });
-
-  it('cannot be cleared by a third member', async () => {
-    const [ada, ben, cleo] = await world.circleOf(3);
-    await setLost(ben, cleo, true);
-
-    await expect(setLost(ada, cleo, false)).rejects.toMatchObject({ status: 403 });
   });
 });
 

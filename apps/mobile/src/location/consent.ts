@@ -19,19 +19,24 @@ export interface Consent {
    * this circle. Whatever sends a point, a place, an address or a trip asks it first.
    */
   mayShare(circleId: string, takenTs?: number): boolean;
+  /** Whether that position is one that only lost mode lets out. */
+  isFromPause(takenTs: number): boolean;
 }
 
 export function createConsent({ clock, stores }: Base, circles: CircleList): Consent {
   const store = stores.saved<ConsentState>('consent', { pausedUntil: 0, isEmergency: false });
 
+  function isFromPause(takenTs: number): boolean {
+    return Math.min(takenTs, clock.now()) < store.getState().pausedUntil;
+  }
+
   return {
     store,
+    isFromPause,
+
     mayShare(circleId, takenTs = clock.now()) {
       const circle = circles.find(circleId);
-      if (!circle) return false;
-      return (
-        isMyPhoneLost(circle) || Math.min(takenTs, clock.now()) >= store.getState().pausedUntil
-      );
+      return circle !== undefined && (isMyPhoneLost(circle) || !isFromPause(takenTs));
     },
   };
 }

@@ -56,13 +56,17 @@ export function createUploads(parts: Connected & { access: Access; tracker: Trac
   }
 
   function share(circle: Circle, fix: Fix): void {
-    const { firstTs } = runOf(circle.id).getState();
+    const run = runOf(circle.id).getState();
+    const isFromPause = consent.isFromPause(fix.ts);
+    // Lost mode's points from a pause may yet be dropped, so none after it may lean on them.
+    const hasPauseEnded = !isFromPause && consent.isFromPause(run.lastTs ?? 0);
+    const firstTs = hasPauseEnded ? undefined : run.firstTs;
     const number = countOf(circle.id).getState().count + 1;
     const body = { ...pointFrom(fix, tracker.store.getState(), firstTs), number };
     const id = newId();
     countOf(circle.id).setState({ count: number });
     runOf(circle.id).setState({ firstTs: firstTs ?? fix.ts, lastTs: fix.ts });
-    outbox.addPoint(circle.id, { id, body });
+    outbox.addPoint(circle.id, { id, body, isFromPause });
     positions.add(circle.id, circle.myId, [toPosition(body, id, clock.now() * 1000)]);
   }
 

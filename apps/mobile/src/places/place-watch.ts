@@ -43,7 +43,8 @@ export function createPlaceWatch(core: Core, places: Places): PlaceWatch {
     const place = places.find(circleId, event.placeId);
     if (!place) return;
     const push = isAnnounced(place, event) ? 'high' : undefined;
-    records.send(PLACE_EVENT_RECORD, { circleId, body: event, push });
+    const isFromPause = consent.isFromPause(event.ts);
+    records.send(PLACE_EVENT_RECORD, { circleId, body: event, push, isFromPause });
 
     if (event.type === 'leave' || !event.wasSeen || !place.note) return;
     notices.show({

@@ -26,6 +26,8 @@ export interface RecordItem extends Item {
   body: unknown;
   subject?: Subject;
   push?: PushPriority;
+  /** It may leave only while the phone is marked lost. */
+  isFromPause?: boolean;
 }
 
 interface PointsItem extends Item {
@@ -69,6 +71,18 @@ export function laneOf(item: OutboxItem): Lane {
       if (item.type === 'alert') return 'alerts';
       return item.type === 'message' || item.type === 'reaction' ? 'chat' : 'edits';
   }
+}
+
+export function tellsOfPause(item: OutboxItem): boolean {
+  if (item.kind === 'points') return item.points.some((point) => point.isFromPause);
+  return item.kind === 'record' && item.isFromPause === true;
+}
+
+/** What is left of such an item once the phone has been found. Readers get over the gap in numbers. */
+export function withoutPause(item: OutboxItem): OutboxItem[] {
+  if (item.kind !== 'points') return [];
+  const points = item.points.filter((point) => !point.isFromPause);
+  return points.length > 0 ? [{ ...item, points }] : [];
 }
 
 export async function sealItem(

@@ -1,5 +1,6 @@
 import { HISTORY_TYPES, isRefusal, Refusal, type RecordType } from '@homeport/shared';
 import type { StoreApi } from 'zustand/vanilla';
+import { isMyPhoneLost } from '../circles/circle';
 import type { Local } from '../core/create-core';
 import { isPassing } from '../core/errors';
 import { perKey } from '../core/per-key';
@@ -7,6 +8,8 @@ import { retrying } from '../core/retrying';
 import type { Link } from './link';
 import {
   laneOf,
+  tellsOfPause,
+  withoutPause,
   LANES,
   sealItem,
   type Lane,
@@ -81,6 +84,10 @@ export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }
       const item = lane === 'points' ? await nextBatch() : firstIn(lane);
       if (!item) return;
       try {
+        if (item.circleId && tellsOfPause(item) && (await hasBeenFound(item.circleId))) {
+          replace(item, ...withoutPause(item));
+          continue;
+        }
         await sendUnderCurrentKey(item);
         events.emit('sent', item);
         replace(item);
@@ -90,6 +97,12 @@ export function createOutbox(parts: Local & { link: Link; snapshots: Snapshots }
         replace(item, { ...item, refusal: error.toBody() });
       }
     }
+  }
+
+  /** Lost mode may have ended while the phone was offline, and with it the override of a pause. */
+  async function hasBeenFound(circleId: string): Promise<boolean> {
+    await snapshots.refresh(circleId);
+    return !isMyPhoneLost(circles.get(circleId));
   }
 
   async function sendUnderCurrentKey(item: OutboxItem): Promise<void> {

@@ -5,6 +5,8 @@ import { circleKey, type Stores } from '../store/stores';
 export interface QueuedPoint {
   id: string;
   body: NumberedPoint;
+  /** It may leave only while the phone is marked lost. */
+  isFromPause?: boolean;
 }
 
 /** A circle's unsent points, oldest first. Adding one costs the same however many are waiting. */

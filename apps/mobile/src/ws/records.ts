@@ -12,6 +12,7 @@ interface Outgoing<Body> {
   id?: string;
   subject?: Subject;
   push?: PushPriority;
+  isFromPause?: boolean;
 }
 
 interface HeldAlert {
