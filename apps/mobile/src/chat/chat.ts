@@ -39,9 +39,9 @@ export function createChat(core: Core, lock: Lock): Chat {
   records.on(REACTION_RECORD, ({ circleId, senderId, body }) =>
     history.react(circleId, body.messageId, senderId, body.emoji),
   );
+  logActivity(core, history);
   // It listens after the history does, so that a message is never in neither.
   const outgoing = trackOutgoing(core);
-  logActivity(core, history);
   events.on('started', () => tasks.run(ports.photoPicker.removeCopies()));
 
   return {

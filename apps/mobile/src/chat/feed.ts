@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@homeport/shared';
 import { startOfDay } from 'date-fns/startOfDay';
+import { OPENING_RECORD } from '../requests/request-records';
 import type { RecordItem } from '../ws/outbox-item';
 import type { Entry, Message } from './entry';
 import { MESSAGE_RECORD, REACTION_RECORD } from './message';
@@ -71,12 +72,20 @@ export function shapeFeed(sources: FeedSources): FeedItem[] {
 /** The log, then what is on its way there. A message is in two of these lists as it moves on. */
 function entriesIn({ loaded, acknowledged, unsent, myId }: FeedSources): Entry[] {
   const byId = new Map(loaded.entries.map((entry) => [entry.id, entry]));
-  for (const { id, body } of [...acknowledged, ...unsent]) {
-    const { data } = MESSAGE_RECORD.body.safeParse(body);
-    if (!data || byId.has(id)) continue;
-    byId.set(id, { ...data, kind: 'message', id, senderId: myId, ts: data.writtenTs });
+  for (const item of [...acknowledged, ...unsent]) {
+    const entry = entryOf(item, myId);
+    if (entry && !byId.has(entry.id)) byId.set(entry.id, entry);
   }
   return [...byId.values()];
+}
+
+function entryOf({ id, body, refusal }: RecordItem, senderId: string): Entry | undefined {
+  const { data: message } = MESSAGE_RECORD.body.safeParse(body);
+  if (message) return { ...message, kind: 'message', id, senderId, ts: message.writtenTs };
+
+  const { data: opening } = OPENING_RECORD.body.safeParse(body);
+  if (!opening || refusal) return undefined;
+  return { kind: 'request', id, senderId, ts: opening.ts, requestKind: opening.kind };
 }
 
 function reactionsIn({ loaded, acknowledged, unsent, myId }: FeedSources): Loaded['reactions'] {

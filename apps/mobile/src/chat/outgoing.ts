@@ -1,10 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Core } from '../core/create-core';
+import { OPENING_RECORD } from '../requests/request-records';
 import { laneOf, type OutboxItem, type RecordItem } from '../ws/outbox-item';
 import type { Received } from '../ws/record-kind';
 import { MESSAGE_RECORD, REACTION_RECORD } from './message';
 
-/** This phone's messages and reactions, until they come back in the circle's log. */
+/** This phone's messages, reactions and requests, until they come back in the circle's log. */
 export interface Outgoing {
   /** With no socket, the server acknowledges an item some time before the log brings it back. */
   acknowledgedOf(circleId: string): StoreApi<{ items: RecordItem[] }>;
@@ -12,7 +13,9 @@ export interface Outgoing {
 }
 
 function isChatItem(item: OutboxItem): item is RecordItem {
-  return laneOf(item) === 'chat';
+  if (laneOf(item) === 'chat') return true;
+  const isRequest = item.kind === 'record' && item.type === OPENING_RECORD.type;
+  return isRequest && OPENING_RECORD.body.safeParse(item.body).success;
 }
 
 export function chatItemsOf(items: OutboxItem[], circleId: string): RecordItem[] {
@@ -44,6 +47,7 @@ export function trackOutgoing({ stores, events, outbox, records }: Core): Outgoi
   });
   records.on(MESSAGE_RECORD, forget);
   records.on(REACTION_RECORD, forget);
+  records.on(OPENING_RECORD, forget);
 
   return { acknowledgedOf, findUnsent };
 }

@@ -54,6 +54,28 @@ describe('a message', () => {
   });
 });
 
+describe('a request made offline', () => {
+  async function askedOffline() {
+    const [ada] = await world.circleOf(2);
+    ada.goOffline();
+    return { ada, id: ada.app.requests.askEveryone(ada.circle.id) };
+  }
+
+  it('has its card in the chat at once', async () => {
+    const { ada, id } = await askedOffline();
+
+    expect(feedOf(ada, 'request')).toMatchObject([{ id }]);
+  });
+
+  it('has one card after it is sent', async () => {
+    const { ada, id } = await askedOffline();
+
+    await ada.goOnline();
+
+    expect(feedOf(ada, 'request')).toMatchObject([{ id }]);
+  });
+});
+
 describe('reactions', () => {
   it('both count when two people make them at once', async () => {
     const phones = await world.circleOf(2);
