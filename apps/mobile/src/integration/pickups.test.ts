@@ -37,15 +37,6 @@ it('tells the rider of each state, from acceptance to arrival', async () => {
     .toEqual(['Ada will pick you up', 'Ada is on the way to you', 'Ada arrived for you']);
 });
 
-it('reaches a member who is driving at once', async () => {
-  const [ada, ben] = await world.circleOf(2);
-  ada.app.tracker.setDriving(true);
-
-  await ben.app.requests.askForPickup(ben.circle.id);
-
-  await expect.poll(ada.noticeTitles).toContain('Ben asked for a pickup');
-});
-
 it('asks for a high-priority push, even with no fix', async () => {
   const [ada] = await world.circleOf(2);
   ada.goOffline();

@@ -8,10 +8,10 @@ import { retrying } from '../core/retrying';
 import type { Link } from './link';
 import {
   laneOf,
-  tellsOfPause,
-  withoutPause,
   LANES,
   sealItem,
+  tellsOfPause,
+  withoutPause,
   type Lane,
   type OutboxItem,
   type RecordItem,
