@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { recordKind } from '../ws/record-kind';
-import { HOME, OFFICE, PARK, SCHOOL } from './family';
+import { HOME, OFFICE, PARK, SCHOOL, syncAll } from './family';
 import { createWorld, near } from './harness';
 
 const world = createWorld();
