@@ -1,4 +1,4 @@
-import { nameOf, type Circle } from '../circles/circle';
+import { nameOf, seatOf, type Circle } from '../circles/circle';
 import { CARD_RECORD, LOST_RECORD, NAME_RECORD, ROTATION_RECORD } from '../circles/circle-records';
 import type { Rotation } from '../circles/rotation';
 import type { Core } from '../core/create-core';
@@ -46,7 +46,9 @@ export function logActivity({ circles, records }: Core, history: ChatHistory): v
     history.appendOnce(circleId, { kind: 'line', id, ts, text, isAlert: true });
   });
 
-  records.on(OPENING_RECORD, ({ circleId, id, ts, senderId, body }) => {
+  records.on(OPENING_RECORD, ({ circleId, id, ts, senderId, body, isFromBeforeJoining }) => {
+    // No one ever closes the journey of a member who left during it, so every joiner gets it.
+    if (isFromBeforeJoining && !seatOf(circles.get(circleId), senderId)) return;
     history.append(circleId, { kind: 'request', id, ts, senderId, requestKind: body.kind });
   });
 }

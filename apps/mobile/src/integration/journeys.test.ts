@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS, moveBy, SECOND_MS } from '@homeport/shared';
 import { describe, expect, it } from 'vitest';
 import { ALERT_RECORD } from '../safety/alert-record';
-import { HOME, SCHOOL, syncAll } from './family';
+import { feedOf } from './chatting';
+import { HOME, invite, SCHOOL, syncAll } from './family';
 import { createWorld, near } from './harness';
 import { requestOn } from './requests-on';
 
@@ -60,6 +61,16 @@ describe('On my way', () => {
     ben.app.sharing.pause('1h');
 
     await expect.poll(() => requestOn(ada, id).state).toBe('cancelled');
+  });
+
+  it('that was cut short by leaving stays out of the chat of someone who joins later', async () => {
+    const { ada, ben, circleId } = await benHeadsToSchool('onmyway');
+    const cleo = await world.phone('Cleo');
+    await ben.app.membership.leave(circleId);
+
+    await invite(ada, cleo);
+
+    expect(feedOf(cleo, 'request')).toEqual([]);
   });
 
   it('is forgotten once fifty newer requests have begun', async () => {
