@@ -15,16 +15,22 @@ function watchRedraws() {
   return () => parts().filter(({ props }) => !oldProps.has(props));
 }
 
-/** So that the labels that count minutes do not redraw meanwhile. */
-async function stopSlowTimers(phone) {
-  const after = (ms, task) => (ms > SECOND_MS ? () => undefined : world.clock.after(ms, task));
+/** Drops the timers that the screen starts, so that no clock or address redraws it meanwhile. */
+async function showWithoutTimers(phone) {
+  let isMounting = false;
+  const after = (ms, task) => (isMounting ? () => undefined : world.clock.after(ms, task));
   phone.ports.clock = { ...world.clock, after };
   await phone.restart();
   await syncAll(phone);
+  isMounting = true;
+  show(phone);
+  isMounting = false;
 }
 
 function ownerOf(node) {
-  return node ? (node.props.member?.name ?? ownerOf(node.parent)) : 'the rest of the screen';
+  if (!node) return 'the rest of the screen';
+  const { member, members = member && [member] } = node.props;
+  return members?.map(({ name }) => name).join() ?? ownerOf(node.parent);
 }
 
 it("redraws only that member's pin and row for an incoming point", async () => {
@@ -34,8 +40,7 @@ it("redraws only that member's pin and row for an incoming point", async () => {
   ben.goOffline();
   await ben.moveTo(PARK);
   await syncAll(ada, cleo);
-  await stopSlowTimers(ada);
-  show(ada);
+  await showWithoutTimers(ada);
   await screen.findByLabelText(/^Ben on the map/);
   const pinBefore = ada.positionOf(ben);
   const redrawn = watchRedraws();
