@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@homeport/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MapScreen } from '../screens/map/MapScreen';
 import { OFFICE, PARK, SCHOOL, syncAll } from './family';
