@@ -20,7 +20,9 @@ export interface Membership {
 }
 
 export function createMembership(parts: Connected, phoneData: PhoneData): Membership {
-  const { ports, newId, api, circles, envelopes, records, snapshots } = parts;
+  const { ports, stores, newId, api, circles, envelopes, records, snapshots } = parts;
+  /** A circle that the server may have made although its reply never came. */
+  const unconfirmed = stores.saved<{ circleId?: string }>('unconfirmed-circle', {});
 
   records.on(NAME_RECORD, ({ circleId, body }) => circles.update(circleId, { name: body.name }));
 
@@ -34,12 +36,24 @@ export function createMembership(parts: Connected, phoneData: PhoneData): Member
     });
   }
 
+  async function giveUpSeat(circleId: string): Promise<void> {
+    try {
+      await api.post(`/v1/circles/${circleId}/leave`, {});
+    } catch (error) {
+      if (!isRefusal(error, 'not_a_member')) throw error;
+    }
+  }
+
   return {
     rename,
 
     async create(typedName) {
       const name = checked(Name, typedName);
+      const earlierId = unconfirmed.getState().circleId;
+      if (earlierId && !circles.find(earlierId)) await giveUpSeat(earlierId);
+
       const [circleId, memberId] = [newId(), newId()];
+      unconfirmed.setState({ circleId });
       await enterCircle(parts, {
         circle: { id: circleId, myId: memberId, name, keyVersion: 1, trustTs: 0, people: {} },
         keys: [ports.primitives.randomBytes(KEY_BYTES)],
@@ -47,6 +61,7 @@ export function createMembership(parts: Connected, phoneData: PhoneData): Member
         claimSeat: (card) =>
           api.post('/v1/circles', { circleId, memberId, card } satisfies NewCircle),
       });
+      unconfirmed.setState({ circleId: undefined });
       rename(circleId, name);
       return circleId;
     },
@@ -58,11 +73,7 @@ export function createMembership(parts: Connected, phoneData: PhoneData): Member
       }),
 
     async leave(circleId) {
-      try {
-        await api.post(`/v1/circles/${circleId}/leave`, {});
-      } catch (error) {
-        if (!isRefusal(error, 'not_a_member')) throw error;
-      }
+      await giveUpSeat(circleId);
       await forgetCircle(parts, circleId);
       if (circles.all().length === 0) await phoneData.erase();
     },

@@ -48,6 +48,20 @@ describe('an invite', () => {
 });
 
 describe('a circle', () => {
+  it('leaves no seat behind when it is created again after a lost reply', async () => {
+    const ada = await world.phone('Ada');
+    ada.interceptOnce('/circles', (send) => send().then(() => Promise.reject(new Error('lost'))));
+    await Promise.allSettled([ada.app.membership.create('Family')]);
+
+    await ada.app.membership.create('Family');
+
+    const { deviceId } = ada.app.keyring.device();
+    const seats = await world.relay.query('select id from members where device_id = $1', [
+      deviceId,
+    ]);
+    expect(seats).toEqual([{ id: ada.circle.myId }]);
+  });
+
   it('shows its new name to everyone', async () => {
     const [ada, ben] = await world.circleOf(2);
 
