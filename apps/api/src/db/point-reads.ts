@@ -57,46 +57,29 @@ export async function readPointsById(
   return new Map(found.map((point) => [point.memberId + point.id, point]));
 }
 
-const EMPTY_PAGE = JSON.stringify({ points: [], hasMore: false } satisfies PointPage);
-
-/** PostgreSQL writes the JSON, which keeps a long catch-up off the event loop. */
-const pointPage = prepared('point page', (db) => {
-  const page = db
-    .select({
-      id: points.id,
-      memberId: sql`${points.memberId}`.as('memberId'),
-      receivedUs: sql`${points.receivedUs}`.as('receivedUs'),
-      envelope: sql`replace(encode(${points.envelope}, 'base64'), chr(10), '')`.as('envelope'),
-    })
+const pointPage = prepared('point page', (db) =>
+  db
+    .select()
     .from(points)
     .where(and(eq(points.memberId, sql.placeholder('memberId')), IS_NEWER))
     .orderBy(asc(points.receivedUs))
-    .limit(POINTS_PER_PAGE)
-    .as('page');
-  const json = sql<string>`json_build_object(
-    'points', coalesce(json_agg(page order by "receivedUs"), '[]'),
-    'hasMore', count(*) = ${POINTS_PER_PAGE}
-  )::text`;
-  return db.select({ json }).from(page);
-});
+    .limit(POINTS_PER_PAGE),
+);
 
-/**
- * A `PointPage` as JSON: one member's points since the caller joined, within the tier's window.
- * None while paused.
- */
+/** One member's points since the caller joined, within the tier's window. None while paused. */
 export async function readPointPage(
   db: Database,
   { deviceId, circleId, now }: Caller,
   memberId: string,
   afterUs: number,
-): Promise<string> {
+): Promise<PointPage> {
   const roster = await readRoster(db, circleId);
   const me = requireSeat(roster, deviceId);
   const member = roster.find((seat) => seat.id === memberId);
-  if (!member || sharingStateOf(member, now) === 'paused') return EMPTY_PAGE;
+  if (!member || sharingStateOf(member, now) === 'paused') return { points: [], hasMore: false };
 
   const keptFromTs = historyStartTs(await findSubscription(db, circleId), now);
   const fromUs = Math.max(afterUs, me.joinedTs * US_PER_MS - 1, keptFromTs * US_PER_MS);
-  const [page] = await pointPage(db).execute({ memberId, afterUs: fromUs });
-  return page?.json ?? EMPTY_PAGE;
+  const page = await pointPage(db).execute({ memberId, afterUs: fromUs });
+  return { points: page, hasMore: page.length === POINTS_PER_PAGE };
 }

@@ -30,12 +30,11 @@ export function circleRoutes(api: Api, { db, clock, feed, slowLane }: Relay): vo
   api.get(
     '/v1/circles/:circleId/members/:memberId/points',
     { schema: { params: MemberParams, querystring: PointQuery } },
-    async (request, reply) => {
+    (request) => {
       const { params, query } = request;
-      const json = await slowLane(request, () =>
+      return slowLane(request, () =>
         readPointPage(db, callerOf(request, clock), params.memberId, query.afterUs),
       );
-      return reply.type('application/json').send(json);
     },
   );
 }
