@@ -13,10 +13,12 @@ interface ScreenProps extends TopBarProps {
   footer?: ReactNode;
   /** For content that fills the screen and scrolls by itself, such as a map or a long list. */
   isFixed?: boolean;
+  /** Stops scrolling, for as long as a finger has to stay on something. */
+  isHeldStill?: boolean;
 }
 
 /** A working screen: a top bar, content with no gutters of its own, and buttons. */
-export function Screen({ children, footer, isFixed, ...bar }: ScreenProps): ReactNode {
+export function Screen({ children, footer, isFixed, isHeldStill, ...bar }: ScreenProps): ReactNode {
   const borderColor = usePalette().divider;
   const { bottom } = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -32,6 +34,7 @@ export function Screen({ children, footer, isFixed, ...bar }: ScreenProps): Reac
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            scrollEnabled={!isHeldStill}
           >
             {children}
           </ScrollView>

@@ -6,23 +6,25 @@ import type { Local } from './create-core';
 export interface PhoneData {
   /** Leaves the app as it was when installed, with a new identity. */
   erase(): Promise<void>;
-  /** Starts afresh from what storage and the keychain hold now, as after a restore. */
-  reload(): Promise<void>;
+  /** Starts afresh from the keychain as it is now, and from these entries of storage. */
+  startFrom(entries: Map<string, string>): Promise<void>;
 }
 
 export function createPhoneData(parts: Local): PhoneData {
   const { ports, stores, events, circles, keyring } = parts;
 
-  async function reload(): Promise<void> {
+  async function startFrom(entries: Map<string, string>): Promise<void> {
+    const saved: Partial<CirclesState> = JSON.parse(entries.get('circles') ?? '{}');
     // The keys come first: a circle that appears in its store starts sending at once.
-    await keyring.reload(stores.read<CirclesState>('circles')?.circles ?? []);
+    await keyring.reload(saved.circles ?? []);
+    for (const [key, value] of entries) ports.storage.set(key, value);
     stores.reload();
     events.emit('started');
     events.emit('woke');
   }
 
   return {
-    reload,
+    startFrom,
 
     async erase() {
       await Promise.all(circles.all().map((circle) => forgetCircle(parts, circle.id)));
@@ -30,7 +32,7 @@ export function createPhoneData(parts: Local): PhoneData {
       const names = await ports.secrets.names();
       await Promise.all(names.map((name) => ports.secrets.remove(name)));
       await ports.notifier.cancelAll();
-      await reload();
+      await startFrom(new Map());
     },
   };
 }

@@ -42,13 +42,12 @@ export async function moveIn(core: Core, belongings: Belongings): Promise<void> 
   stores.write(IS_RESTORING, true);
   try {
     for (const [name, value] of belongings.secrets) await ports.secrets.set(name, value);
-    for (const [key, value] of belongings.storage) ports.storage.set(key, value);
+    await phoneData.startFrom(belongings.storage);
   } catch (error) {
     await phoneData.erase();
     throw error;
   }
   stores.remove(IS_RESTORING);
-  await phoneData.reload();
 }
 
 /** Half an identity is worse than none, and the old phone still has all of it. */

@@ -3,7 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Hospital from 'lucide-react-native/icons/hospital';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Route from 'lucide-react-native/icons/route';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Centrepiece } from '../../components/Centrepiece';
 import { Inset } from '../../components/Inset';
@@ -31,13 +31,14 @@ interface SafetyScreenProps {
 
 export function SafetyScreen(props: SafetyScreenProps): ReactNode {
   const { status: pushStatus } = useStore(useApp().safety.pushes.store);
+  const [isHolding, setHolding] = useState(false);
 
   return (
-    <Screen title="Safety" status={useCircle().name}>
+    <Screen title="Safety" status={useCircle().name} isHeldStill={isHolding}>
       <AlertBanners />
       <Inset>
         <Centrepiece>
-          <SosButton side={152} onHeld={props.onSosHeld} />
+          <SosButton side={152} onHeld={props.onSosHeld} onHoldChange={setHolding} />
           <Text variant="detail" tone="secondary" isCentred>
             Alerts all your circles, with your location.
           </Text>

@@ -11,17 +11,24 @@ import { CountdownRing } from './CountdownRing';
 interface SosButtonProps {
   side: number;
   onHeld(): void;
+  /** Lets a page that scrolls keep still, or a shaking finger would end the hold. */
+  onHoldChange?(isHolding: boolean): void;
 }
 
 /** A screen reader cannot hold it, so there a double tap does the same. */
-export function SosButton({ side, onHeld }: SosButtonProps): ReactNode {
+export function SosButton({ side, onHeld, onHoldChange }: SosButtonProps): ReactNode {
   const { clock } = useApp();
   const borderColor = usePalette().alarm;
   const [dueTs, setDueTs] = useState<number>();
   const backgroundColor = dueTs ? ALARM_FILL.pressed : ALARM_FILL.fill;
 
+  function setHolding(isHolding: boolean): void {
+    setDueTs(isHolding ? clock.now() + SOS_HOLD_MS : undefined);
+    onHoldChange?.(isHolding);
+  }
+
   const finish = useEffectEvent(() => {
-    setDueTs(undefined);
+    setHolding(false);
     onHeld();
   });
   useEffect(() => {
@@ -40,8 +47,8 @@ export function SosButton({ side, onHeld }: SosButtonProps): ReactNode {
       onAccessibilityTap={() => onHeld()}
       cancelable={false}
       pressRetentionOffset={side / 2}
-      onPressIn={() => setDueTs(clock.now() + SOS_HOLD_MS)}
-      onPressOut={() => setDueTs(undefined)}
+      onPressIn={() => setHolding(true)}
+      onPressOut={() => setHolding(false)}
       style={[
         styles.disc,
         { width: side, height: side, borderRadius: side / 2, backgroundColor, borderColor },
