@@ -41,7 +41,7 @@ export function sealEnvelope(
 export function keyVersionOf(envelope: string): number | undefined {
   const start = base64.decode(envelope.slice(0, HEADER_CHARS));
   if (start.length < HEADER_BYTES || start[0] !== FORMAT) return undefined;
-  return new DataView(start.buffer, start.byteOffset).getUint32(1);
+  return start.slice(1, HEADER_BYTES).reduce((version, byte) => version * 256 + byte, 0);
 }
 
 export interface OpenedEnvelope {

@@ -13,6 +13,8 @@ const MIGRATION_LOCK = 4663;
 
 /** For serving phones. Migrations and imports may take any time, so they go without. */
 export const SERVING_LIMITS: pg.PoolConfig = {
+  // An SOS after a quiet spell would otherwise wait for a new connection.
+  idleTimeoutMillis: 0,
   // A connection that has gone silent would otherwise hold up every point behind it.
   query_timeout: 20 * SECOND_MS,
   // An instance that has frozen would otherwise keep a circle locked.

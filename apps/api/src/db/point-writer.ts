@@ -6,7 +6,7 @@ import { publishing } from './news';
 import { points, US_PER_MS } from './schema/points';
 
 const MAX_BATCHES_PER_INSERT = 500;
-const BATCHES_PER_TURN = 10;
+const BATCHES_PER_TURN = 4;
 /** An insert costs as much as many points, so under load it waits for company. */
 const GATHER_MS = 10;
 

@@ -9,6 +9,7 @@ import {
 import { and, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import type { LockedCircle } from './circle-lock';
 import type { Transaction } from './database';
+import { prepared } from './prepared';
 import { queuePushes } from './push-jobs';
 import { circles } from './schema/circles';
 import { records } from './schema/records';
@@ -29,8 +30,24 @@ export async function readPlaceIds(tx: Transaction, circleId: string): Promise<(
   return places.map(({ id }) => id);
 }
 
+const CIRCLE_ID = sql.placeholder('circleId');
+
+const recordById = prepared('record by id', (db) =>
+  db
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.circleId, CIRCLE_ID), eq(records.id, sql.placeholder('id')))),
+);
+
+const moveEndOfLog = prepared('move end of log', (db) =>
+  db
+    .update(circles)
+    .set({ lastRecordTs: sql`${sql.placeholder('ts')}` })
+    .where(eq(circles.id, CIRCLE_ID)),
+);
+
 export async function hasRecord({ tx, circle }: LockedCircle, id: string): Promise<boolean> {
-  return (await tx.$count(records, and(eq(records.circleId, circle.id), eq(records.id, id)))) > 0;
+  return (await recordById(tx).execute({ circleId: circle.id, id })).length > 0;
 }
 
 /** Adds one record to the end of the circle's log. A repeated id adds nothing. */
@@ -50,7 +67,7 @@ export async function appendRecord(
   await tx
     .insert(records)
     .values({ ...record, circleId: circle.id, subjectId: subject?.id, isStanding });
-  await tx.update(circles).set({ lastRecordTs: record.ts }).where(eq(circles.id, circle.id));
+  await moveEndOfLog(tx).execute({ circleId: circle.id, ts: record.ts });
   circle.lastRecordTs = record.ts;
   await queuePushes(locked, incoming, senderId);
   return { record, previousTs };

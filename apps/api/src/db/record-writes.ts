@@ -8,14 +8,14 @@ import { findLimits } from './subscriptions';
 
 /** Stores a record from a member's outbox, if the rules of its type allow. */
 export async function putRecord(locked: LockedByMember, record: NewRecord): Promise<void> {
-  if (await hasRecord(locked, record.id)) return;
   if (record.type === 'rotation' || record.type === 'lost') {
     throw new Refusal('bad_request', `A ${record.type} record has its own route.`);
   }
 
   const requireKey = record.type === 'alert' ? requireKnownKey : requireCurrentKey;
   requireKey(record.envelope, locked.circle.keyVersion);
-  if (record.type === 'place') await admitPlaceEdit(locked, record);
+  const isNewPlaceEdit = record.type === 'place' && !(await hasRecord(locked, record.id));
+  if (isNewPlaceEdit) await admitPlaceEdit(locked, record);
   const appended = await appendRecord(locked, locked.me.id, record);
   if (appended) await publish(locked.tx, { kind: 'record', circleId: locked.circle.id, appended });
 }
