@@ -8,6 +8,8 @@ export default defineConfig({
     env: { TZ: 'UTC' },
     // No module holds state or is mocked, so a worker can load each one once for all its files.
     isolate: false,
+    // Enough to keep two cores busy, and few enough for PostgreSQL's usual 100 connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000, interval: 10 } },

@@ -15,6 +15,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
+  maxWorkers: 2,
   testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
