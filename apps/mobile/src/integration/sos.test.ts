@@ -9,6 +9,16 @@ import { createWorld, near } from './harness';
 const world = createWorld();
 
 describe('sending an SOS', () => {
+  it('starts with a countdown of 5 seconds', async () => {
+    const [ada] = await world.circleOf(1);
+    const startTs = world.clock.now();
+
+    ada.app.safety.sos.startCountdown();
+
+    const { dueTs } = ada.app.safety.sos.store.getState().countdown;
+    expect(Math.floor((dueTs - startTs) / SECOND_MS)).toBe(5);
+  });
+
   it('sends nothing if the countdown is cancelled', async () => {
     const [ada, ben] = await world.circleOf(2);
     ben.app.safety.sos.startCountdown();

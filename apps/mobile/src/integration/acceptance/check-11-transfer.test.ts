@@ -136,6 +136,15 @@ describe('check 11: the transfer code', () => {
     await expect(restore(fresh.app, 'AAAA-BBBB-CCCC-DDDD')).rejects.toThrow("doesn't match");
   });
 
+  it('still works after 9 minutes', async () => {
+    const { fresh, code } = await codeOnShow();
+
+    world.clock.jump(9 * MINUTE_MS);
+    await restore(fresh.app, code);
+
+    expect(circleNames(fresh)).toEqual(['Family']);
+  });
+
   it('expires after 10 minutes', async () => {
     const { fresh, code } = await codeOnShow();
 

@@ -38,6 +38,14 @@ it('offers the call button after an SOS with no network', async () => {
   await waitFor(() => expect(ada.ports.otherApps.opened).toEqual(['tel:911']));
 });
 
+it('takes a hold of 3 seconds', async () => {
+  const [ada] = await world.circleOf(1);
+
+  fireEvent(await sosButtonOn(ada), 'pressIn');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('3');
+});
+
 it('starts no countdown when the hold is let go early', async () => {
   const [ada] = await world.circleOf(1);
   const button = await sosButtonOn(ada);
