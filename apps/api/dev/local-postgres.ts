@@ -24,7 +24,17 @@ export async function createDatabase(url: URL): Promise<void> {
   await runOnce(withDatabase(url, 'postgres'), `create database ${quotedName(url)}`);
 }
 
-export async function createDatabaseIfMissing(url: URL): Promise<void> {
+/** For a command: if PostgreSQL cannot be used, it says why in one line and exits. */
+export async function ensureDatabaseOrExit(url: URL): Promise<void> {
+  try {
+    await createDatabaseIfMissing(url);
+  } catch (error) {
+    console.error(explainNoDatabase(url, error));
+    process.exit(1);
+  }
+}
+
+async function createDatabaseIfMissing(url: URL): Promise<void> {
   try {
     await runOnce(url, 'select 1');
   } catch (error) {

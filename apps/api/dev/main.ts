@@ -6,21 +6,11 @@ import { loadBundled } from '../src/gazetteer/import/load-bundled';
 import { createLog } from '../src/log';
 import { createDevParts } from './dev-parts';
 import { loadSampleTown } from './load-sample-town';
-import {
-  createDatabaseIfMissing,
-  developmentUrl,
-  explainNoDatabase,
-  MIGRATIONS_FOLDER,
-} from './local-postgres';
+import { developmentUrl, ensureDatabaseOrExit, MIGRATIONS_FOLDER } from './local-postgres';
 import { withSandboxStores } from './sandbox-stores';
 
 const url = developmentUrl();
-try {
-  await createDatabaseIfMissing(url);
-} catch (error) {
-  console.error(explainNoDatabase(url, error));
-  process.exit(1);
-}
+await ensureDatabaseOrExit(url);
 
 const log = createLog('info');
 const db = openDatabase(url.href, log);

@@ -1,6 +1,4 @@
 import { SECOND_MS } from '@homeport/shared';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameYear } from 'date-fns/isSameYear';
 import { formatMoment } from '../words/format';
 import type { Message } from './entry';
 import type { Content } from './message';
@@ -11,18 +9,6 @@ const WEB_LINK = /(https?:\/\/\S*[^\s.,;:!?)"'’”])/i;
 export function formatLength(ms: number): string {
   const seconds = Math.round(ms / SECOND_MS);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
-export function dayLabel(ts: number, now: number): string {
-  const daysAgo = differenceInCalendarDays(now, ts);
-  if (daysAgo === 0) return 'Today';
-  if (daysAgo === 1) return 'Yesterday';
-  return new Date(ts).toLocaleDateString(undefined, {
-    weekday: 'long',
-    month: 'long',
-    day: 'numeric',
-    year: isSameYear(ts, now) ? undefined : 'numeric',
-  });
 }
 
 /** When it was written, so that one that waited for a signal does not look new. */

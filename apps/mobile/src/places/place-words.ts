@@ -23,17 +23,6 @@ export function formatDueTime({ time, timeZone }: Pick<ArriveBy, 'time' | 'timeZ
   return `${clock} (${timeZone.replace(/.*\//, '').replace(/_/g, ' ')} time)`;
 }
 
-export function formatDay(ts: number, now: number): string {
-  const daysAgo = differenceInCalendarDays(now, ts);
-  if (daysAgo === 0) return 'Today';
-  if (daysAgo === 1) return 'Yesterday';
-  return new Date(ts).toLocaleDateString(undefined, {
-    weekday: 'long',
-    month: 'short',
-    day: 'numeric',
-  });
-}
-
 export function stopTimesLine(stop: DayStop, now: number): string {
   const { lastSeenTs = now } = stop;
   const span = spanOf(stop, differenceInCalendarDays(now, stop.startTs) === 0);

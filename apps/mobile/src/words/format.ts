@@ -1,5 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@homeport/shared';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
@@ -21,6 +23,18 @@ export function formatClock(ts: number): string {
 export function formatMoment(ts: number, now: number): string {
   if (isSameDay(ts, now)) return formatClock(ts);
   return `${new Date(ts).toLocaleDateString(undefined, { weekday: 'short' })} ${formatClock(ts)}`;
+}
+
+export function formatDay(ts: number, now: number): string {
+  const daysAgo = differenceInCalendarDays(now, ts);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  return new Date(ts).toLocaleDateString(undefined, {
+    weekday: 'long',
+    month: 'short',
+    day: 'numeric',
+    year: isSameYear(ts, now) ? undefined : 'numeric',
+  });
 }
 
 export function formatDuration(ms: number): string {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { formatDistance, formatDuration } from './format';
+import { formatDay, formatDistance, formatDuration } from './format';
 import { initialOf } from './initial';
 import { callLink } from './links';
 
@@ -21,6 +21,18 @@ describe('formatDistance', () => {
     [2450, 'en-US', '1.5 mi'],
   ])('writes %d m for %s', (metres, locale, text) => {
     expect(formatDistance(metres, locale)).toBe(text);
+  });
+});
+
+describe('formatDay', () => {
+  const noon = Date.parse('2027-03-10T12:00');
+
+  it('goes by the calendar, not by the hours since', () => {
+    expect(formatDay(Date.parse('2027-03-09T23:00'), noon)).toBe('Yesterday');
+  });
+
+  it('names another year', () => {
+    expect(formatDay(Date.parse('2026-11-30T12:00'), noon)).toContain('2026');
   });
 });
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayLabel } from '../../chat/chat-words';
 import type { FeedItem } from '../../chat/feed';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/use-now';
 import { usePalette } from '../../theme/palette-context';
 import { SPACE } from '../../theme/tokens';
+import { formatDay } from '../../words/format';
 import { RequestCard } from '../requests/RequestCard';
 import type { Overlay } from './MessageOverlay';
 import { MessageRow } from './MessageRow';
@@ -44,7 +44,7 @@ export function FeedRow({ item, onOpen, onOpenRequest }: FeedRowProps): ReactNod
 function DayRow({ ts }: { ts: number }): ReactNode {
   return (
     <Text role="heading" variant="capitals" tone="secondary" isCentred style={styles.day}>
-      {dayLabel(ts, useNow())}
+      {formatDay(ts, useNow())}
     </Text>
   );
 }

@@ -11,9 +11,9 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useLimits } from '../../hooks/use-circle';
 import { useNow } from '../../hooks/use-now';
-import { formatDay } from '../../places/place-words';
 import { usePalette } from '../../theme/palette-context';
 import { MIN_HEIGHT, SPACE } from '../../theme/tokens';
+import { formatDay } from '../../words/format';
 
 const PAID_DAYS = TIER_LIMITS.pro.historyDays;
 
