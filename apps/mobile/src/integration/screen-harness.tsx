@@ -22,16 +22,21 @@ configure({ asyncUtilTimeout: 15_000 });
 
 /** Like `createWorld`, for screens under Jest. The server runs in a process of its own. */
 export function createScreenWorld() {
-  const clock = createJumpingClock(Date.now());
+  // Mid-morning, so that "today" is the same day all through a file.
+  const clock = createJumpingClock(new Date().setHours(10, 0, 0, 0));
   const shelf = createPhoneShelf(() => ({ url, clock }));
   let server;
   let url;
 
   beforeAll(async () => {
     const script = require.resolve('@homeport/api/dev/throwaway-main');
-    server = spawn(process.execPath, ['--import', 'tsx', script], {
-      stdio: ['pipe', 'pipe', 'inherit'],
-    });
+    server = spawn(
+      process.execPath,
+      ['--import', 'tsx', script, String(clock.now() - Date.now())],
+      {
+        stdio: ['pipe', 'pipe', 'inherit'],
+      },
+    );
     url = String(await once(server.stdout, 'data')).trim();
   });
 
