@@ -79,7 +79,7 @@ describe('check 6: an unanswered crash prompt alerts the circle', () => {
   });
 });
 
-describe('the crash prompt', () => {
+describe('check 6: the crash prompt', () => {
   const promptOn = (phone) => phone.ports.notifier.tray.get('crash-prompt');
 
   it('asks with a full-screen notification', async () => {
